@@ -1,0 +1,5 @@
+import { buildWeb } from './buildWeb.js';
+import { installPackages } from './setup.js';
+
+await installPackages();
+await buildWeb();
