@@ -1,0 +1,58 @@
+// Every kind of notification: the Settings switch it belongs to, the screen it opens and what it says.
+// The texts also go out as pushes and emails, so they never name a category, service or need.
+const request = ({ requestId }) => `/requests/${requestId}`;
+const ownOffer = ({ requestId }) => `/requests/${requestId}/offer`;
+const visit = ({ appointmentId }) => `/appointments/${appointmentId}`;
+const profile = () => '/my-profile';
+
+const notice = (group, path, tr, en) => ({ group, path, text: { tr, en } });
+
+export const NOTICES = {
+  request_matched: notice('requests', () => '/feed', 'Size uygun yeni talepler var', 'There are new requests for you'),
+  request_direct: notice(
+    'requests',
+    ownOffer,
+    'Bir danışanınız yeniden randevu istiyor',
+    'A client asks to book you again',
+  ),
+  request_expired: notice('offers', request, 'Talebinizin süresi doldu', 'Your request has expired'),
+  offer_received: notice('offers', request, 'Yeni bir teklif aldınız', 'You have a new offer'),
+  offer_revised: notice('offers', request, 'Aldığınız bir teklif güncellendi', 'An offer to you was revised'),
+  offer_unpayable: notice(
+    'offers',
+    request,
+    'Bir teklifin saati artık uygun değil',
+    'An offer’s time is no longer available',
+  ),
+  offer_needs_time: notice('offers', ownOffer, 'Teklifiniz için yeni bir saat seçin', 'Your offer needs a new time'),
+  offer_declined: notice(
+    'offers',
+    ownOffer,
+    'Teklif verdiğiniz bir talep kapandı',
+    'A request you offered on has closed',
+  ),
+  booking_confirmed: notice('bookings', visit, 'Randevunuz onaylandı', 'Your appointment is confirmed'),
+  booking_received: notice(
+    'bookings',
+    visit,
+    'Teklifiniz kabul edildi, yeni bir randevunuz var',
+    'Your offer was accepted: you have a new appointment',
+  ),
+  payment_returned: notice(
+    'bookings',
+    request,
+    'Randevu oluşturulamadı, ödemeniz iade ediliyor',
+    'No booking was made, and your payment is being refunded',
+  ),
+  verification_approved: notice('verification', profile, 'Belgeleriniz onaylandı', 'Your documents were approved'),
+  verification_rejected: notice(
+    'verification',
+    profile,
+    'Belgelerinizde düzeltme gerekiyor',
+    'Your documents need a correction',
+  ),
+};
+
+export const noticeText = (kind, language) => NOTICES[kind]?.text[language];
+
+export const noticePath = (kind, refs) => NOTICES[kind]?.path(refs);
