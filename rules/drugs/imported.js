@@ -1,0 +1,2 @@
+// Written by `npm run drugs:import`: [barcode, name, ATC code, ingredient] for each official product.
+export default [];
