@@ -1,0 +1,11 @@
+module.exports = {
+  name: 'Yanımda',
+  slug: 'yanimda',
+  scheme: 'yanimda',
+  version: require('./package.json').version,
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: 'app.yanimda', supportsTablet: true },
+  android: { package: 'app.yanimda', allowBackup: false },
+  web: { bundler: 'metro', output: 'single', lang: 'tr' },
+  plugins: ['expo-font', 'expo-localization', 'expo-secure-store', '@react-native-community/datetimepicker'],
+};

@@ -1,0 +1,70 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { onSessionEnd, resumeSession, session } from './api/transport/session';
+import { ON_WEB } from './config/environment';
+import { loadPreferences } from './device/preferences';
+import { UserContext } from './hooks/account';
+import { createQueryClient } from './hooks/queryClient';
+import { forgetLink, watchIncomingLinks } from './navigation/links';
+import { loadSignedInApp, SignedInLoader } from './navigation/SignedInLoader';
+import { ToastHost } from './organisms/ToastHost';
+import { WelcomeScreen } from './screens/entry/Welcome';
+import { DocumentRoot } from './seo/DocumentTitle';
+import { Themed, useScheme } from './theme';
+import { FONT_FILES } from './theme/fonts';
+import { useStore } from './utils/store';
+
+onSessionEnd(async (accountId) => {
+  // A session that merely expired comes back to the same page. The next person after a sign-out starts afresh.
+  if (session.get().endedBy === 'user') forgetLink();
+  await (await loadSignedInApp()).cleanUpFeatures(accountId);
+});
+
+/** Keyed by account, so that nothing fetched for one person can reach the next. */
+function AccountScope({ user }) {
+  const [queryClient] = useState(createQueryClient);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <UserContext value={user}>{user ? <SignedInLoader /> : <WelcomeScreen />}</UserContext>
+    </QueryClientProvider>
+  );
+}
+
+function Root() {
+  const scheme = useScheme();
+  const { ready, user } = useStore(session);
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+
+  useEffect(() => {
+    // Whatever fails here leaves the defaults and the Welcome screen.
+    loadPreferences()
+      .catch(() => {})
+      .then(resumeSession)
+      .catch(() => {});
+    return watchIncomingLinks();
+  }, []);
+
+  // A browser redraws text when a font arrives. A phone does not.
+  if (!ready || !(ON_WEB || fontsLoaded || fontError)) return null;
+  return (
+    <DocumentRoot>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <AccountScope key={user?.id} user={user} />
+      <ToastHost />
+    </DocumentRoot>
+  );
+}
+
+export function App() {
+  return (
+    <SafeAreaProvider>
+      <Themed>
+        <Root />
+      </Themed>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,17 @@
+import { StyleSheet, Text } from 'react-native';
+import { TYPE, useColors } from '../theme';
+
+/** All text. `variant` is a key of TYPE, `tone` a colour's name, and `level` makes it a heading (the bar holds 1). */
+export function Txt({ variant = 'body', tone = 'ink', level, center, style, ...rest }) {
+  const colors = useColors();
+  const heading = level && { role: 'heading', 'aria-level': level };
+  return (
+    <Text
+      {...heading}
+      {...rest}
+      style={[styles.text, styles[variant], center && styles.center, { color: colors[tone] }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...TYPE, text: { flexShrink: 1 }, center: { textAlign: 'center' } });

@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { destroyCipher, openCipher } from './cipher';
+
+const ACCOUNT_KEY = 'yanimda.account';
+const openStores = new Map();
+
+function createAccountStore(accountId) {
+  const prefix = `${ACCOUNT_KEY}.${accountId}.`;
+  let cipher;
+  let wiped = false;
+  let last = Promise.resolve();
+
+  /** Calls run in the order in which they were made, and none runs after the wipe. */
+  function inTurn(work, afterWipe = null) {
+    const result = last.then(() => (wiped ? afterWipe : work()));
+    last = result.catch(() => {});
+    return result;
+  }
+
+  async function read(name) {
+    const sealed = await AsyncStorage.getItem(prefix + name);
+    if (sealed === null) return null;
+    cipher ??= await openCipher(accountId);
+    return JSON.parse(new TextDecoder().decode(await cipher.unseal(sealed)));
+  }
+
+  async function write(name, value) {
+    cipher ??= await openCipher(accountId);
+    const bytes = new TextEncoder().encode(JSON.stringify(value ?? null));
+    await AsyncStorage.setItem(prefix + name, await cipher.seal(bytes));
+    return value;
+  }
+
+  const storedKeys = async (start) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix + start));
+
+  return {
+    get: (name) => inTurn(() => read(name)),
+    set: (name, value) => inTurn(() => write(name, value)),
+    update: (name, change) => inTurn(async () => write(name, change(await read(name)))),
+    remove: (name) => inTurn(() => AsyncStorage.removeItem(prefix + name)),
+    names: (start = '') => inTurn(async () => (await storedKeys(start)).map((key) => key.slice(prefix.length)), []),
+    wipe: () =>
+      inTurn(async () => {
+        wiped = true;
+        await Promise.all([destroyCipher(accountId), storedKeys('').then(AsyncStorage.multiRemove)]);
+        openStores.delete(accountId);
+      }),
+  };
+}
+
+/** One account's JSON values, encrypted on the device. Names are stored as they are, so they hold no health data. */
+export function accountStore(accountId) {
+  if (!openStores.has(accountId)) openStores.set(accountId, createAccountStore(accountId));
+  return openStores.get(accountId);
+}
+
+/** The id of the account that is signed in on this device. A background task starts from here. */
+export const deviceAccount = {
+  get: () => AsyncStorage.getItem(ACCOUNT_KEY),
+  set: (accountId) => AsyncStorage.setItem(ACCOUNT_KEY, accountId),
+  remove: () => AsyncStorage.removeItem(ACCOUNT_KEY),
+};

@@ -1,0 +1,44 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as account from '../api/account';
+import { accountStore } from '../device/accountStore';
+import { useOnline } from './connection';
+
+export const accountKeys = { me: ['me'], config: ['config'] };
+
+export const UserContext = createContext(null);
+
+/** The signed-in user. Never null on a screen behind the sign-in. */
+export const useUser = () => useContext(UserContext);
+
+export const useAccountStore = () => accountStore(useUser().id);
+
+/** Keeps `useUser` up to date with changes made elsewhere. Invalidate `accountKeys.me` to reload it. */
+export const useFreshUser = () => useQuery({ queryKey: accountKeys.me, queryFn: account.fetchMe });
+
+export const useServerConfig = () =>
+  useQuery({ queryKey: accountKeys.config, queryFn: account.fetchServerConfig, staleTime: Infinity });
+
+export const useRequestCode = () => useMutation({ mutationFn: account.requestCode });
+
+export const useVerifyCode = () => useMutation({ mutationFn: account.verifyCode });
+
+export const useSampleSignIn = () => useMutation({ mutationFn: account.signInAsSample });
+
+export const useChangeMe = () => useMutation({ mutationFn: account.changeMe });
+
+export const useSignOut = () => useMutation({ mutationFn: account.signOut });
+
+/** Pushes and emails are written in the language that the server has on record. */
+export function useLanguageOnServer() {
+  const { language } = useTranslation().i18n;
+  const user = useUser();
+  const { mutate } = useChangeMe();
+  const connected = useOnline();
+  // The record is compared, not watched: two devices in two languages must not keep overwriting each other.
+  const report = useEffectEvent((wanted) => wanted !== user.language && mutate({ language: wanted }));
+  useEffect(() => {
+    if (connected) report(language);
+  }, [language, connected]);
+}

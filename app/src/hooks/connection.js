@@ -1,0 +1,31 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { keepSocketOpen, onFrame, socketReady } from '../api/transport/socket';
+import { online } from '../device/network';
+import { useStore } from '../utils/store';
+import { refetchKeys } from './queryClient';
+
+export const useOnline = () => useStore(online);
+
+export const useSocketReady = () => useStore(socketReady);
+
+export function useFrame(type, handler) {
+  const handle = useEffectEvent(handler);
+  useEffect(() => onFrame(type, (data) => handle(data)), [type]);
+}
+
+/** Holds the socket open, and turns its frames into refetches of the keys that each feature names. */
+export function useLiveUpdates(features) {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const stops = features
+      .flatMap((feature) => Object.entries(feature.frames ?? {}))
+      .map(([type, keysFor]) => onFrame(type, (data) => refetchKeys(queryClient, keysFor(data))));
+    // Frames sent while there was no connection are gone, so everything is fetched again.
+    stops.push(
+      onFrame('ready', () => queryClient.invalidateQueries()),
+      keepSocketOpen(),
+    );
+    return () => stops.forEach((stop) => stop());
+  }, [features, queryClient]);
+}

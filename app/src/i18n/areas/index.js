@@ -1,0 +1,3 @@
+// The areas that load with the signed-in app, one line each.
+export * from './account';
+export * from './screens';

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { noticePath, NOTICES, noticeText } from '#rules/notices.js';
+import { ActionButton } from '../../../atoms/ActionButton';
+import { StatusPill } from '../../../atoms/StatusPill';
+import { Surface } from '../../../atoms/Surface';
+import { useMarkNoticesRead, useNotices, useUnreadNoticeCount } from '../../../hooks/notifications';
+import { useFormat } from '../../../i18n/format';
+import { ListRow } from '../../../molecules/ListRow';
+import { openPath } from '../../../navigation/links';
+import { ListPage } from '../../../organisms/ListPage';
+import { showFailure } from '../../../utils/toast';
+
+const GROUP_LOOKS = {
+  requests: { icon: 'inbox' },
+  offers: { icon: 'tag' },
+  bookings: { icon: 'calendar-check-outline', tone: 'green' },
+  changes: { icon: 'calendar-sync-outline', tone: 'amber' },
+  reminders: { icon: 'alarm', tone: 'amber' },
+  messages: { icon: 'message-circle', tone: 'violet' },
+  calls: { icon: 'video', tone: 'violet' },
+  verification: { icon: 'shield-check-outline', tone: 'violet' },
+};
+
+function NoticeCard({ notice: { kind, createdAt, readAt }, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Surface selected={!readAt} onPress={onPress}>
+      <ListRow
+        icon="bell"
+        {...GROUP_LOOKS[NOTICES[kind]?.group]}
+        title={noticeText(kind, format.language) ?? t('screens.Notifications')}
+        detail={format.ago(createdAt)}
+        after={readAt ? null : <StatusPill tone="brand" text={t('notices.new')} />}
+      />
+    </Surface>
+  );
+}
+
+export function NoticeListScreen() {
+  const { t } = useTranslation();
+  const notices = useNotices();
+  const unread = useUnreadNoticeCount();
+  const markRead = useMarkNoticesRead();
+
+  function open({ id, kind, refs, readAt }) {
+    if (!readAt) markRead.mutate([id]);
+    openPath(noticePath(kind, refs));
+  }
+
+  const readAll = (
+    <ActionButton
+      variant="link"
+      size="small"
+      icon="check-all"
+      title={t('notices.readAll')}
+      busy={markRead.isPending}
+      onPress={() => markRead.mutate(undefined, { onError: showFailure })}
+      style={styles.readAll}
+    />
+  );
+  return (
+    <ListPage
+      query={notices}
+      maxColumns={1}
+      header={unread ? readAll : null}
+      empty={{ icon: 'bell', title: t('notices.empty'), hint: t('notices.emptyHint') }}
+      renderItem={(notice) => <NoticeCard notice={notice} onPress={() => open(notice)} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ readAll: { alignSelf: 'flex-end' } });

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../atoms/ActionButton';
+import { setPreference } from '../../../device/preferences';
+import { useServerConfig } from '../../../hooks/account';
+import { EntryPage } from '../../../organisms/EntryPage';
+import { CodeStep } from './molecules/CodeStep';
+import { EmailStep } from './molecules/EmailStep';
+import { SampleAccounts } from './molecules/SampleAccounts';
+
+export function WelcomeScreen() {
+  const { t, i18n } = useTranslation();
+  const config = useServerConfig().data;
+  const [{ email, sent }, setStep] = useState({ email: '', sent: false });
+
+  if (sent) {
+    return (
+      <EntryPage title={t('signIn.codeTitle')}>
+        <CodeStep email={email} trial={config?.trial} onBack={() => setStep({ email, sent: false })} />
+      </EntryPage>
+    );
+  }
+
+  const below = (
+    <>
+      {config?.trial ? <SampleAccounts samples={config.samples ?? []} /> : null}
+      <ActionButton
+        variant="link"
+        size="small"
+        icon="globe"
+        title={t('signIn.otherLanguage')}
+        onPress={() => setPreference('language', i18n.language === 'tr' ? 'en' : 'tr')}
+      />
+    </>
+  );
+  return (
+    <EntryPage title={t('signIn.title')} tagline={t('signIn.tagline')} below={below}>
+      <EmailStep email={email} onSent={(to) => setStep({ email: to, sent: true })} />
+    </EntryPage>
+  );
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../../organisms/Page';
+
+export function MyRequestsScreen() {
+  return <Page />;
+}
