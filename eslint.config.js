@@ -41,6 +41,11 @@ export default [
   },
   { files: ['app/**/*.test.js', 'app/testing/**'], languageOptions: { globals: globals.jest } },
   { files: ['app/**/*.js'], rules: { 'import/no-unresolved': ['error', { ignore: ['^#rules/'] }] } },
+  {
+    // Tables that name one module a line, and Jest's mock factories, cannot use import declarations.
+    files: ['app/*.js', 'app/{scripts,testing}/**', 'app/src/config/*.js', 'app/**/*.test.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   barred(['rules/**'], ['app', 'backend'], 'Rules import neither the app nor the backend.'),
   barred(['app/src/**'], ['backend'], 'The app reaches the backend over HTTP only.'),
   barred(['app/src/screens/**'], ['backend', 'api'], 'Screens reach the server through hooks.'),

@@ -1,7 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as account from '../api/account';
+import { session } from '../api/transport/session';
 import { accountStore } from '../device/accountStore';
 import { useOnline } from './connection';
 
@@ -33,12 +34,10 @@ export const useSignOut = () => useMutation({ mutationFn: account.signOut });
 /** Pushes and emails are written in the language that the server has on record. */
 export function useLanguageOnServer() {
   const { language } = useTranslation().i18n;
-  const user = useUser();
   const { mutate } = useChangeMe();
   const connected = useOnline();
-  // The record is compared, not watched: two devices in two languages must not keep overwriting each other.
-  const report = useEffectEvent((wanted) => wanted !== user.language && mutate({ language: wanted }));
+  // The record is read, not watched: two devices in two languages must not keep overwriting each other.
   useEffect(() => {
-    if (connected) report(language);
-  }, [language, connected]);
+    if (connected && language !== session.get().user?.language) mutate({ language });
+  }, [language, connected, mutate]);
 }

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { keepSocketOpen, onFrame, socketReady } from '../api/transport/socket';
 import { online } from '../device/network';
 import { useStore } from '../utils/store';
@@ -10,8 +10,11 @@ export const useOnline = () => useStore(online);
 export const useSocketReady = () => useStore(socketReady);
 
 export function useFrame(type, handler) {
-  const handle = useEffectEvent(handler);
-  useEffect(() => onFrame(type, (data) => handle(data)), [type]);
+  const latest = useRef(handler);
+  useEffect(() => {
+    latest.current = handler;
+  });
+  useEffect(() => onFrame(type, (data) => latest.current(data)), [type]);
 }
 
 /** Holds the socket open, and turns its frames into refetches of the keys that each feature names. */

@@ -1,10 +1,10 @@
-import axios from 'axios';
+import { create, isAxiosError } from 'axios';
 import { API_ROOT, ON_WEB } from '../../config/environment';
 import { online } from '../../device/network';
 import { currentLanguage } from '../../i18n';
 import { ApiError } from './ApiError';
 
-export const http = axios.create({ baseURL: API_ROOT, timeout: 15_000 });
+export const http = create({ baseURL: API_ROOT, timeout: 15_000 });
 
 /** One call, with no thought of sessions. Resolves to the reply's body and rejects with an ApiError. */
 export async function callServer({ token, headers, ...request }) {
@@ -18,6 +18,6 @@ export async function callServer({ token, headers, ...request }) {
   try {
     return (await http.request({ ...request, headers: { ...ours, ...headers } })).data;
   } catch (error) {
-    throw axios.isAxiosError(error) ? ApiError.from(error) : error;
+    throw isAxiosError(error) ? ApiError.from(error) : error;
   }
 }

@@ -42,10 +42,10 @@ export function NoticeListScreen() {
   const { t } = useTranslation();
   const notices = useNotices();
   const unread = useUnreadNoticeCount();
-  const markRead = useMarkNoticesRead();
+  const reading = useMarkNoticesRead();
 
   function open({ id, kind, refs, readAt }) {
-    if (!readAt) markRead.mutate([id]);
+    if (!readAt) reading.mutate([id]);
     openPath(noticePath(kind, refs));
   }
 
@@ -55,8 +55,8 @@ export function NoticeListScreen() {
       size="small"
       icon="check-all"
       title={t('notices.readAll')}
-      busy={markRead.isPending}
-      onPress={() => markRead.mutate(undefined, { onError: showFailure })}
+      busy={reading.isPending}
+      onPress={() => reading.mutate(undefined, { onError: showFailure })}
       style={styles.readAll}
     />
   );
