@@ -41,18 +41,19 @@ export function indexDrugs(drugs) {
     };
   });
 
+  let last = { phrase: '', found: entries };
   return (typed) => {
     if (!typed.trim()) return drugs;
     const phrase = spaced(typed).trimEnd();
     if (!phrase) return [];
     const words = phrase.match(/ \S+/g).slice(0, MOST_WORDS);
+    // Typing on can only narrow what the last keystroke found.
+    const found = (phrase.startsWith(last.phrase) ? last.found : entries).filter((entry) =>
+      words.every((word) => entry.names.includes(word) || entry.ingredient.includes(word) || entry.uses.includes(word)),
+    );
+    last = { phrase, found };
     const ranks = [[], [], [], [], [], [], []];
-    for (const entry of entries) {
-      const found = words.every(
-        (word) => entry.names.includes(word) || entry.ingredient.includes(word) || entry.uses.includes(word),
-      );
-      if (found) ranks[rankOf(entry, phrase, words)].push(entry.drug);
-    }
+    for (const entry of found) ranks[rankOf(entry, phrase, words)].push(entry.drug);
     return [].concat(...ranks);
   };
 }

@@ -1,0 +1,61 @@
+// Reads the rows of TİTCK's official product list into [barcode, name, ATC code, ingredient].
+import { fold, tidy } from '../text.js';
+
+const HEADINGS = {
+  barcode: /^(guncel )?(barkod|barkodu|barkod no|barcode)$/,
+  name: /^(ilac adi|urun adi|name|product name)$/,
+  atc: /^atc( kodu| code)?$/,
+  ingredient: /^(atc adi|atc name|etkin madde|etken madde|active ingredient)$/,
+};
+const ATC = /^[A-Z](\d\d([A-Z]([A-Z](\d\d)?)?)?)?$/;
+
+const textOf = (cell) => tidy(String(cell ?? '')).replace(/\s+/g, ' ');
+
+function columnsOf(row) {
+  const headings = row.map((cell) => fold(textOf(cell).replace(/[_*:-]/g, ' ')));
+  const places = Object.entries(HEADINGS).map(([column, pattern]) => [
+    column,
+    headings.findIndex((each) => pattern.test(each)),
+  ]);
+  const columns = Object.fromEntries(places);
+  return columns.barcode >= 0 && columns.name >= 0 && columns.atc >= 0 ? columns : null;
+}
+
+function faultOf({ barcode, name, atc }, seen) {
+  if (/^[\d.,]+e\+?\d+$/i.test(barcode))
+    return `the spreadsheet rounded the barcode to ${barcode}; format that column as text`;
+  if (!/^\d{1,15}$/.test(barcode)) return barcode ? `"${barcode}" is not a barcode` : 'no barcode';
+  if (!name) return 'no product name';
+  if (name.includes('\ufffd')) return 'the name has unreadable letters; save the file as .xlsx or as CSV UTF-8';
+  if (atc && !ATC.test(atc)) return `"${atc}" is not an ATC code`;
+  return seen.has(Number(barcode)) ? `barcode ${barcode} is listed twice` : null;
+}
+
+/** { products, skipped: [{ row, reason }] }, or null when no row holds the headings. Rows above them are a title. */
+export function readProducts(rows) {
+  const top = rows.findIndex(columnsOf);
+  if (top < 0) return null;
+  const columns = columnsOf(rows[top]);
+  const products = new Map();
+  const skipped = [];
+  rows.forEach((row, index) => {
+    if (index <= top || !row.some(textOf)) return;
+    const cell = (column) => textOf(row[columns[column]]);
+    const product = {
+      barcode: cell('barcode').replace(/^'|\s|[.,]00?$/g, ''),
+      name: cell('name'),
+      atc: fold(cell('atc')).replace(/ /g, '').toUpperCase(),
+    };
+    const reason = faultOf(product, products);
+    if (reason) skipped.push({ row: index + 1, reason });
+    else
+      products.set(Number(product.barcode), [Number(product.barcode), product.name, product.atc, cell('ingredient')]);
+  });
+  return { products: [...products.values()], skipped };
+}
+
+/** Products that a newer list no longer has are kept, since saved medications may point at them. */
+export function mergeProducts(earlier, products) {
+  const byBarcode = new Map([...earlier, ...products].map((product) => [product[0], product]));
+  return [...byBarcode.values()].sort((a, b) => (a[1] === b[1] ? a[0] - b[0] : a[1] < b[1] ? -1 : 1));
+}

@@ -1,0 +1,51 @@
+// `npm run drugs:import FILE` adds an official product list to the next build. `-- FILE --check` only reports.
+import { readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { read, set_cptable as setCodePages, utils } from '@e965/xlsx';
+import * as codePages from '@e965/xlsx/dist/cpexcel';
+import earlier from '#rules/drugs/imported.js';
+import { mergeProducts, readProducts } from '#rules/drugs/productList.js';
+import { buildReference } from '#rules/drugs/reference.js';
+import { ROOT } from './setup.js';
+
+setCodePages(codePages);
+
+const TARGET = join(ROOT, 'rules/drugs/imported.js');
+
+/** The official workbook lists active products on its first sheet, and withdrawn ones after it. */
+function readList(file) {
+  const book = read(readFileSync(resolve(process.env.INIT_CWD ?? '.', file)), { raw: true, codepage: 65001 });
+  for (const sheet of book.SheetNames) {
+    const list = readProducts(utils.sheet_to_json(book.Sheets[sheet], { header: 1, range: 0, defval: '' }));
+    if (list) return { ...list, otherSheets: book.SheetNames.filter((name) => name !== sheet) };
+  }
+  throw new Error('No row has the headings "İlaç Adı", "Barkod" and "ATC Kodu" (or name, barcode and atc_code).');
+}
+
+function save(products) {
+  const [heading] = readFileSync(TARGET, 'utf8').split('\n');
+  const lines = products.map((product) => `  ${JSON.stringify(product)},\n`).join('');
+  writeFileSync(`${TARGET}.new`, `${heading}\nexport default [\n${lines}];\n`);
+  renameSync(`${TARGET}.new`, TARGET);
+}
+
+try {
+  const { values, positionals } = parseArgs({ allowPositionals: true, options: { check: { type: 'boolean' } } });
+  if (positionals.length !== 1) throw new Error('Usage: npm run drugs:import FILE');
+  const { products, skipped, otherSheets } = readList(positionals[0]);
+  for (const sheet of otherSheets) console.log(`Skipped the sheet "${sheet}".`);
+  for (const { row, reason } of skipped) console.log(`Skipped row ${row}: ${reason}.`);
+  if (!products.length) throw new Error('The file has no usable product.');
+  const linked = buildReference(products).drugs.filter((drug) => drug.imported && drug.uses.length).length;
+  console.log(
+    `${products.length} products read, ${linked} linked to diseases by ATC code, ${skipped.length} rows skipped.`,
+  );
+  if (!values.check) {
+    save(mergeProducts(earlier, products));
+    console.log('Saved. Build the app again and restart the server to use them.');
+  }
+} catch (error) {
+  console.error(`Nothing was imported. ${error.message}`);
+  process.exitCode = 1;
+}
