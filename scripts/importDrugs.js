@@ -36,7 +36,10 @@ try {
   const { products, skipped, otherSheets } = readList(positionals[0]);
   for (const sheet of otherSheets) console.log(`Skipped the sheet "${sheet}".`);
   for (const { row, reason } of skipped) console.log(`Skipped row ${row}: ${reason}.`);
-  if (!products.length) throw new Error('The file has no usable product.');
+  if (!products.length)
+    throw new Error(
+      `The file has no usable product. ${skipped[0] ? `First fault: ${skipped[0].reason}.` : 'It has only headings.'}`,
+    );
   const linked = buildReference(products).drugs.filter((drug) => drug.imported && drug.uses.length).length;
   console.log(
     `${products.length} products read, ${linked} linked to diseases by ATC code, ${skipped.length} rows skipped.`,

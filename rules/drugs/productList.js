@@ -42,7 +42,9 @@ export function readProducts(rows) {
     if (index <= top || !row.some(textOf)) return;
     const cell = (column) => textOf(row[columns[column]]);
     const product = {
-      barcode: cell('barcode').replace(/^'|\s|[.,]00?$/g, ''),
+      barcode: cell('barcode')
+        .normalize('NFKC')
+        .replace(/^'|\s|[.,]00?$|[.,](?=(\d{3}[.,])*\d{3}$)/g, ''),
       name: cell('name'),
       atc: fold(cell('atc')).replace(/ /g, '').toUpperCase(),
     };

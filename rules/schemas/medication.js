@@ -34,7 +34,7 @@ const formFields = {
   startDate: calendarDay().required(),
   endDate: calendarDay().test(
     'order',
-    'end_before_start',
+    'before_start',
     ifPresent((day, { parent }) => !parent.startDate || day >= parent.startDate),
   ),
   notes: boundedText({ max: 1000 }),
@@ -69,7 +69,7 @@ const doseLogSchema = record({
 });
 
 export const medicationSyncSchema = record({
-  since: counter().default(0),
+  since: wholeNumber({ min: 0, max: 2 ** 31 - 1 }).default(0),
   medications: listOf(medicationSchema, { max: SYNC_BATCH }).default([]),
   doseLogs: listOf(doseLogSchema, { max: SYNC_BATCH }).default([]),
 });

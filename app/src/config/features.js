@@ -5,4 +5,5 @@
 export const FEATURES = [
   // One line each, so that additions merge.
   require('../hooks/notifications').notificationsFeature,
+  require('../screens/medications/ReminderCompanion').medicationsFeature,
 ];

@@ -1,3 +1,5 @@
 // The areas that load with the signed-in app, one line each.
 export * from './account';
 export * from './screens';
+export * from './medications';
+export * from './reminders';

@@ -11,6 +11,7 @@ import { ListRow } from '../../../molecules/ListRow';
 import { ConfirmSheet } from '../../../organisms/ConfirmSheet';
 import { Page } from '../../../organisms/Page';
 import { useStore } from '../../../utils/store';
+import { HideNamesRow } from '../../medications/molecules/HideNamesRow';
 
 // Each language is named in itself, so that it can be found from the other.
 const LANGUAGE_OPTIONS = [
@@ -87,6 +88,7 @@ export function SettingsScreen({ navigation }) {
         />
       </Surface>
       <DeviceChoices />
+      {user.role === 'client' ? <HideNamesRow /> : null}
       <SignOutButton />
     </Page>
   );

@@ -1,0 +1,49 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { armReminders, needsExactAlarms, openExactAlarmSettings } from '../device/doseReminders';
+import { askNotificationPermission, notificationPermission } from '../device/notificationAccess';
+import { reminderChannel } from '../device/reminderText';
+import { showFailure } from '../utils/toast';
+import { useAccountStore, useUser } from './account';
+
+const PERMISSION = ['reminders', 'permission'];
+const EXACT_ALARMS = ['reminders', 'exactAlarms'];
+const ON_DEVICE = { staleTime: 0, networkMode: 'always' };
+
+export function useReminderPermission() {
+  const queryClient = useQueryClient();
+  const { data: permission } = useQuery({ queryKey: PERMISSION, queryFn: notificationPermission, ...ON_DEVICE });
+  const ask = async () => queryClient.setQueryData(PERMISSION, await askNotificationPermission(reminderChannel()));
+  return { permission, ask };
+}
+
+/** No library call says whether exact alarms are allowed, so the user is led there until they have been once. */
+export function useExactAlarms() {
+  const store = useAccountStore();
+  const { id } = useUser();
+  const visited = useQuery({ queryKey: EXACT_ALARMS, queryFn: () => store.get('sawExactAlarms'), ...ON_DEVICE });
+  async function open() {
+    await openExactAlarmSettings();
+    await store.set('sawExactAlarms', true);
+    await Promise.all([visited.refetch(), armReminders(id, { afresh: true })]);
+  }
+  return { needed: needsExactAlarms && visited.data === null, open: () => open().catch(showFailure) };
+}
+
+/** Plans again whenever the journal, the day, the language or the permission changes, or the app comes to the front. */
+export function useArmedReminders(state, today) {
+  const { id } = useUser();
+  const { language } = useTranslation().i18n;
+  const { permission } = useReminderPermission();
+  const armed = useRef(false);
+  useEffect(() => {
+    if (!state.ready || permission !== 'granted') return undefined;
+    const arm = (options) => armReminders(id, options).catch(showFailure);
+    arm({ afresh: !armed.current });
+    armed.current = true;
+    const subscription = AppState.addEventListener('change', (status) => status === 'active' && arm());
+    return () => subscription.remove();
+  }, [id, state, today, language, permission]);
+}
