@@ -6,10 +6,13 @@ import { RADIUS, SIZE, useColors } from '../theme';
 import { Txt } from './Txt';
 
 /** A photo, over initials that show until it loads or when there is none. `photo` is a URL or a server path. */
-export function Portrait({ name, photo, size = SIZE.touch }) {
+export function Portrait({ name, photo, label, size = SIZE.touch }) {
   const colors = useColors();
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: colors.brandTint }]}>
+    <View
+      {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      style={[styles.circle, { width: size, height: size, backgroundColor: colors.brandTint }]}
+    >
       <Txt
         variant="heading"
         tone="brand"

@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { TYPE, useColors } from '../theme';
+import { cappedType, TYPE, useColors } from '../theme';
 
 /** All text. `variant` is a key of TYPE, `tone` a colour's name, and `level` makes it a heading (the bar holds 1). */
 export function Txt({ variant = 'body', tone = 'ink', level, center, style, ...rest }) {
@@ -9,7 +9,14 @@ export function Txt({ variant = 'body', tone = 'ink', level, center, style, ...r
     <Text
       {...heading}
       {...rest}
-      style={[styles.text, styles[variant], center && styles.center, { color: colors[tone] }, style]}
+      style={[
+        styles.text,
+        styles[variant],
+        cappedType(TYPE[variant], rest.maxFontSizeMultiplier),
+        center && styles.center,
+        { color: colors[tone] },
+        style,
+      ]}
     />
   );
 }

@@ -35,8 +35,8 @@ export function AppBar({ title, user, unread, offline, onBack, onBell, onPortrai
         </Txt>
         <View style={styles.end}>
           <GlyphButton icon="bell" label={t('screens.Notifications')} count={unread} onPress={onBell} />
-          <Tappable label={t('screens.Settings')} onPress={onPortrait} style={styles.square}>
-            <Portrait name={user.name} photo={user.photoUrl} size={34} />
+          <Tappable onPress={onPortrait} style={styles.square}>
+            <Portrait label={t('screens.Settings')} name={user.name} photo={user.photoUrl} size={34} />
           </Tappable>
         </View>
       </View>

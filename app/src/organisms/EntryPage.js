@@ -25,7 +25,7 @@ export function EntryPage({ title, tagline, below, children }) {
         <BrandMark size={56} />
         <Txt variant="hero">{t('common.appName')}</Txt>
         {tagline ? (
-          <Txt tone="inkSoft" center>
+          <Txt tone="inkSoft" center style={styles.tagline}>
             {tagline}
           </Txt>
         ) : null}
@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
   upper: { top: -140, right: -120 },
   lower: { bottom: -160, left: -130 },
   brand: { paddingVertical: SPACE.sm },
+  tagline: { maxWidth: 320 },
   card: { padding: SPACE.xl },
 });

@@ -62,7 +62,7 @@ export function NavLink({ docked, title, icon, href, count, active, onPress }) {
         variant={docked ? 'strong' : 'tab'}
         tone={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={docked ? 2 : 1.2}
+        maxFontSizeMultiplier={docked ? 2 : 1}
         style={docked ? styles.rowTitle : styles.tabTitle}
       >
         {title}

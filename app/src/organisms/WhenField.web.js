@@ -1,19 +1,24 @@
 import { useId, useState } from 'react';
+import { isCalendarDay } from '#rules/time.js';
 import { Field, FieldBox } from '../atoms/Field';
+import { useFormat } from '../i18n/format';
 import { TYPE, useColors } from '../theme';
 
 export function WhenField({ mode, value, onChange, onBlur, min, max, disabled, placeholder: _placeholder, ...field }) {
   const colors = useColors();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
+  const format = useFormat();
+  // The browser orders day and month by its own language, so the date is also spelled out.
+  const hint = field.hint ?? (isCalendarDay(value) ? format.fullDate(value) : undefined);
   return (
-    <Field {...field} noteId={noteId}>
+    <Field {...field} hint={hint} noteId={noteId}>
       <FieldBox focused={focused} error={field.error}>
         <input
           type={mode}
           aria-label={field.label}
           aria-invalid={Boolean(field.error)}
-          aria-describedby={field.error || field.hint ? noteId : undefined}
+          aria-describedby={field.error || hint ? noteId : undefined}
           data-focus="own"
           value={value ?? ''}
           min={min}

@@ -8,6 +8,13 @@ export const BREAKPOINTS = { twoColumns: 640, rail: 900, threeColumns: 1024 };
 /** Phones scale points by the reader's text size. Browsers scale only rem. */
 const scalable = (points) => (ON_WEB ? `${points / 16}rem` : points);
 
+/** A browser's `maxFontSizeMultiplier`, for the few labels whose box cannot grow. */
+export function cappedType({ fontSize, lineHeight }, multiplier) {
+  if (!ON_WEB || !multiplier) return null;
+  const capped = (rem) => `min(${rem}, ${parseFloat(rem) * 16 * multiplier}px)`;
+  return { fontSize: capped(fontSize), lineHeight: capped(lineHeight) };
+}
+
 function face(family, size, lineHeight) {
   const fontFamily = ON_WEB ? `${family}, system-ui, sans-serif` : family;
   return { fontFamily, fontSize: scalable(size), lineHeight: scalable(lineHeight) };

@@ -11,7 +11,7 @@ import { matchingOptions, OptionList, SearchBox } from '../../../organisms/Optio
 import { Page } from '../../../organisms/Page';
 import { DocumentTitle } from '../../../seo/DocumentTitle';
 
-// Nearly a third of the country lives in these three.
+// The three largest cities lead the list.
 const LARGEST = ['İstanbul', 'Ankara', 'İzmir'];
 
 function CityChoice({ heading, onSaved }) {
