@@ -1,0 +1,58 @@
+import { changedPages, MEDICATIONS_PAGE, pageOf, splitRecords } from '#rules/medications/journal.js';
+import { LOGS_PER_MONTH, MEDICATIONS_PER_USER } from '#rules/schemas/medication.js';
+import { wrongState } from '../core/problem.js';
+import { lockUser, transact } from '../db/transact.js';
+import { emit } from '../live/hub.js';
+
+const pagesOf = (ctx, userId) => ctx.db.selectFrom('medicationPages').where('userId', '=', userId);
+
+function checkSize(page, records) {
+  const [limit, code] =
+    page === MEDICATIONS_PAGE ? [MEDICATIONS_PER_USER, 'too_many_medications'] : [LOGS_PER_MONTH, 'too_many_doses'];
+  if (Object.keys(records).length > limit) throw wrongState(code);
+}
+
+async function mergeRecords(tx, userId, records) {
+  await lockUser(tx, userId);
+  const rows = await pagesOf(tx, userId)
+    .select(['page', 'recordsSealed'])
+    .where('page', 'in', [...new Set(records.map(pageOf))])
+    .execute();
+  const held = Object.fromEntries(rows.map((row) => [row.page, tx.vault.openJson(row.recordsSealed)]));
+  const changed = Object.entries(changedPages(held, records));
+  if (!changed.length) return;
+  for (const [page, content] of changed) checkSize(page, content);
+
+  const { latest } = await pagesOf(tx, userId)
+    .select(({ fn }) => fn.max('revision').as('latest'))
+    .executeTakeFirst();
+  const revision = (latest ?? 0) + 1;
+  await tx.db
+    .insertInto('medicationPages')
+    .values(changed.map(([page, content]) => ({ userId, page, revision, recordsSealed: tx.vault.sealJson(content) })))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'page'])
+        .doUpdateSet(({ ref }) => ({ revision, recordsSealed: ref('excluded.recordsSealed') })),
+    )
+    .execute();
+  emit(tx, [userId], 'medications.changed');
+}
+
+/** Merges a device's changes, and returns every page that changed after `since`. Repeating a call changes nothing. */
+export async function syncMedications(ctx, user, { since, medications, doseLogs }) {
+  const records = [...medications, ...doseLogs];
+  if (records.length) {
+    // Reading needs no consent: withdrawing it stops only new health data.
+    if (!user.healthConsent) throw wrongState('consent_required');
+    await transact(ctx, (tx) => mergeRecords(tx, user.id, records));
+  }
+  const rows = await pagesOf(ctx, user.id)
+    .select(['revision', 'recordsSealed'])
+    .where('revision', '>', since)
+    .execute();
+  return {
+    revision: Math.max(since, ...rows.map((row) => row.revision)),
+    ...splitRecords(rows.flatMap((row) => Object.values(ctx.vault.openJson(row.recordsSealed)))),
+  };
+}
