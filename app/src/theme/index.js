@@ -1,6 +1,7 @@
-import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
-import { Appearance, useWindowDimensions } from 'react-native';
+import { createContext, useContext, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { preferences } from '../device/preferences';
+import { systemIsDark } from '../device/systemScheme';
 import { useStore } from '../utils/store';
 import { PALETTES } from './palettes';
 import { BREAKPOINTS, SPACE } from './tokens';
@@ -9,17 +10,9 @@ export { cappedType, RADIUS, SIZE, SPACE, TYPE } from './tokens';
 
 const SchemeContext = createContext('light');
 
-// Not useColorScheme: on the web it misses a change that comes between a render and its effect.
-const systemScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
-
-function watchSystemScheme(listener) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
 /** Follows the system unless the user chose in Settings. `scheme` fixes it, as a call screen may. */
 export function Themed({ scheme, children }) {
-  const system = useSyncExternalStore(watchSystemScheme, systemScheme);
+  const system = useStore(systemIsDark) ? 'dark' : 'light';
   const { theme } = useStore(preferences);
   return <SchemeContext value={scheme ?? (theme === 'system' ? system : theme)}>{children}</SchemeContext>;
 }
