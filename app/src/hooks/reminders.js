@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { armReminders, needsExactAlarms, openExactAlarmSettings } from '../device/doseReminders';
+import { armReminders, needsExactAlarms, openExactAlarmSettings, remindsWhileClosed } from '../device/doseReminders';
 import { askNotificationPermission, notificationPermission } from '../device/notificationAccess';
 import { reminderChannel } from '../device/reminderText';
 import { showFailure } from '../utils/toast';
@@ -16,7 +16,7 @@ export function useReminderPermission() {
   const queryClient = useQueryClient();
   const { data: permission } = useQuery({ queryKey: PERMISSION, queryFn: notificationPermission, ...ON_DEVICE });
   const ask = async () => queryClient.setQueryData(PERMISSION, await askNotificationPermission(reminderChannel()));
-  return { permission, ask };
+  return { permission, ask, onlyWhileOpen: !remindsWhileClosed || permission === 'unavailable' };
 }
 
 /** No library call says whether exact alarms are allowed, so the user is led there until they have been once. */

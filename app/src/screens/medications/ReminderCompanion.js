@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { dropReminders, remindsWhileClosed, watchReminders } from '../../device/doseReminders';
+import { dropReminders, watchReminders } from '../../device/doseReminders';
 import { useUser } from '../../hooks/account';
 import { medicationKeys, useJournal, useJournalSync, useToday } from '../../hooks/medications';
 import { useArmedReminders, useReminderPermission } from '../../hooks/reminders';
@@ -11,7 +11,7 @@ import { DueDoses } from './molecules/DueDoses';
 function ClientReminders() {
   const [state, journal] = useJournal();
   const { refetch } = useJournalSync(journal);
-  const { permission } = useReminderPermission();
+  const { onlyWhileOpen } = useReminderPermission();
   useArmedReminders(state, useToday(60_000).today);
 
   useEffect(() => {
@@ -24,8 +24,7 @@ function ClientReminders() {
     return () => void watching.then((stop) => stop?.());
   }, []);
 
-  const scheduled = remindsWhileClosed && permission !== 'unavailable';
-  return !scheduled && state.medications.length ? <DueDoses state={state} /> : null;
+  return onlyWhileOpen && state.medications.length ? <DueDoses state={state} /> : null;
 }
 
 function ReminderCompanion() {

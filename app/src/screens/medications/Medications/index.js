@@ -6,6 +6,7 @@ import { Row } from '../../../atoms/Flex';
 import { Surface } from '../../../atoms/Surface';
 import { Txt } from '../../../atoms/Txt';
 import { useJournal, useJournalSync, useMedicationActions, useToday } from '../../../hooks/medications';
+import { useReminderPermission } from '../../../hooks/reminders';
 import { errorText } from '../../../i18n';
 import { useFormat } from '../../../i18n/format';
 import { BlankSlate } from '../../../molecules/BlankSlate';
@@ -45,6 +46,7 @@ export function MedicationsScreen({ navigation }) {
   const sync = useJournalSync(journal);
   const { answer } = useMedicationActions();
   const { now, today } = useToday();
+  const { onlyWhileOpen } = useReminderPermission();
   // On a new phone, "no medications" would be wrong until the server has answered.
   if (!state.ready || (sync.isLoading && !state.medications.length))
     return <JournalWait error={state.error} retry={journal.load} />;
@@ -69,15 +71,10 @@ export function MedicationsScreen({ navigation }) {
         {link(t('medications.history'), 'history', 'DoseHistory')}
         {link(t('screens.DrugSearch'), 'book-open', 'DrugSearch')}
       </Row>
-      {sync.error && journal.unsent().length ? (
-        <Notice tone="amber" icon="cloud-off" title={errorText(sync.error)} text={t('medications.unsent')} />
-      ) : (
-        <StaleNotice query={{ error: sync.error, data: state }} />
-      )}
       {medications.length ? (
         <>
           <ReminderNotices />
-          <Section title={t('medications.today')}>
+          <Section title={t('medications.today')} hint={onlyWhileOpen && t('medications.onlyWhileOpen')}>
             {doses.length ? null : <Txt tone="inkSoft">{t('medications.noneToday')}</Txt>}
             {doses.map((dose) => (
               <Surface key={dose.key}>
@@ -100,6 +97,11 @@ export function MedicationsScreen({ navigation }) {
         </>
       ) : (
         <BlankSlate icon="pill" title={t('medications.empty')} hint={t('medications.emptyHint')} action={add} />
+      )}
+      {sync.error && journal.unsent().length ? (
+        <Notice tone="amber" icon="cloud-off" title={errorText(sync.error)} text={t('medications.unsent')} />
+      ) : (
+        <StaleNotice query={{ error: sync.error, data: state }} />
       )}
     </Page>
   );

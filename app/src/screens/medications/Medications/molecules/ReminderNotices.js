@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { openNotificationSettings, remindsWhileClosed } from '../../../../device/doseReminders';
+import { openNotificationSettings } from '../../../../device/doseReminders';
 import { useExactAlarms, useReminderPermission } from '../../../../hooks/reminders';
 import { Notice } from '../../../../molecules/Notice';
 
@@ -26,7 +26,6 @@ export function ReminderNotices() {
       {permission === 'granted' && exactAlarms.needed ? (
         <Notice tone="amber" icon="alarm" text={t('medications.exactHint')} action={toSettings(exactAlarms.open)} />
       ) : null}
-      {!remindsWhileClosed || permission === 'unavailable' ? <Notice text={t('medications.onlyWhileOpen')} /> : null}
     </>
   );
 }
