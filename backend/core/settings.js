@@ -1,0 +1,59 @@
+// The one file that reads the environment.
+import { resolve } from 'node:path';
+import { check, choice, cleanedText, ifPresent, record, wholeNumber } from '#rules/schemas/fields.js';
+
+const KEY_LIST = /^\w{1,16}:[\w+/-]{43}=?(\s*,\s*\w{1,16}:[\w+/-]{43}=?)*$/;
+
+const text = () => cleanedText((value) => value.trim());
+
+const url = (...protocols) =>
+  text().test(
+    'url',
+    `must be a URL that starts with ${protocols.map((each) => `${each}://`).join(' or ')}`,
+    ifPresent((value) => URL.canParse(value) && protocols.includes(new URL(value).protocol.slice(0, -1))),
+  );
+
+const neededInProduction = (schema, what) =>
+  schema.when('$production', { is: true, then: (inner) => inner.required(`is missing: ${what}`) });
+
+/** Each row is `setting: [VARIABLE, schema]`. */
+const SETTINGS = {
+  port: ['PORT', wholeNumber({ min: 0, max: 65535 }).default(3000)],
+  host: ['HOST', text().default('127.0.0.1')],
+  dataDir: [
+    'DATA_DIR',
+    text()
+      .default('.data')
+      .transform((path) => path && resolve(path)),
+  ],
+  databaseUrl: ['DATABASE_URL', url('postgres', 'postgresql')],
+  databaseConnections: ['DATABASE_CONNECTIONS', wholeNumber({ min: 2, max: 500 }).default(16)],
+  encryptionKeys: [
+    'ENCRYPTION_KEYS',
+    neededInProduction(
+      text().matches(KEY_LIST, 'must be id:key pairs with commas between, each key 32 bytes in base64'),
+      'the keys that encrypt health data; `yanimda key` makes one',
+    ),
+  ],
+  smtpUrl: ['SMTP_URL', neededInProduction(url('smtp', 'smtps'), 'the mail server that sends sign-in codes')],
+  mailFrom: ['MAIL_FROM', neededInProduction(text(), 'the address that mail comes from')],
+  publicUrl: ['PUBLIC_URL', neededInProduction(url('https'), 'the HTTPS address at which users reach this server')],
+  paymentGateway: ['PAYMENT_GATEWAY', neededInProduction(text(), 'the path of your payment gateway module')],
+  logLevel: ['LOG_LEVEL', choice(['silent', 'error', 'warn', 'info', 'debug'])],
+};
+
+const schema = record(Object.fromEntries(Object.values(SETTINGS)));
+
+/** A fault in how the server was started. It is shown as a message, without a stack. */
+export class StartError extends Error {}
+
+export function readSettings({ production = false, defaults, env = process.env } = {}) {
+  const { value, fields } = check(schema, { ...defaults, ...env }, { production });
+  if (fields) {
+    const lines = Object.values(SETTINGS)
+      .filter(([name]) => fields[name])
+      .map(([name]) => `  ${name} ${fields[name].includes(' ') ? fields[name] : `is not valid (${fields[name]})`}`);
+    throw new StartError(`These settings need attention:\n${lines.join('\n')}`);
+  }
+  return { production, ...Object.fromEntries(Object.entries(SETTINGS).map(([key, [name]]) => [key, value[name]])) };
+}

@@ -1,0 +1,125 @@
+// Background work. A job is queued in the transaction of its cause and delivered once by pg-boss. A sweep looks for
+// rows whose deadline has come by the injected clock, which pg-boss cannot read. Every server runs both.
+import { CompiledQuery } from 'kysely';
+import PgBoss from 'pg-boss';
+import { SECOND } from '#rules/time.js';
+
+const JOB_POLL = 2 * SECOND;
+const SWEEP_POLL = 5 * SECOND;
+const GATHER_MS = 25;
+const BATCH_SIZE = 500;
+const QUEUE_OPTIONS = { retryLimit: 12, retryDelay: 2, retryBackoff: true, expireInSeconds: 120 };
+
+/** Runs `pass` on a timer and on demand, never twice at once. A pass returns how many things it did. */
+function repeating(ctx, name, pass, pollMs) {
+  let queue = Promise.resolve();
+  let timer;
+  let dueAt = Infinity;
+  let running = false;
+  const run = () =>
+    (queue = queue.then(pass).catch((err) => {
+      ctx.log.error({ err, task: name }, 'background task failed');
+      return 0;
+    }));
+  function schedule(delay) {
+    if (!running || performance.now() + delay >= dueAt) return;
+    clearTimeout(timer);
+    dueAt = performance.now() + delay;
+    timer = setTimeout(async () => {
+      dueAt = Infinity;
+      schedule((await run()) ? GATHER_MS : pollMs);
+    }, delay);
+  }
+  return {
+    run,
+    wake: () => schedule(GATHER_MS),
+    start() {
+      running = true;
+      schedule(GATHER_MS);
+    },
+    stop() {
+      running = false;
+      clearTimeout(timer);
+      return queue;
+    },
+  };
+}
+
+export async function createWorker(ctx) {
+  const db = { executeSql: (text, values) => ctx.database.pool.query(text, values) };
+  const boss = new PgBoss({ db, schedule: false, maintenanceIntervalSeconds: 30 });
+  boss.on('error', (err) => ctx.log.error({ err }, 'job queue failed'));
+  await boss.start();
+
+  async function deliver(name, handle) {
+    const jobs = await boss.fetch(name, { batchSize: BATCH_SIZE, priority: false });
+    if (!jobs.length) return 0;
+    const ids = jobs.map((job) => job.id);
+    try {
+      await handle(
+        ctx,
+        jobs.map((job) => job.data),
+      );
+    } catch (error) {
+      await boss.fail(name, ids);
+      throw error;
+    }
+    await boss.deleteJob(name, ids);
+    return jobs.length;
+  }
+
+  const tasks = new Map();
+  for (const { jobs = {}, sweeps = {} } of ctx.features) {
+    for (const [name, handle] of Object.entries(jobs)) {
+      await boss.createQueue(name, QUEUE_OPTIONS);
+      tasks.set(
+        name,
+        repeating(ctx, name, () => deliver(name, handle), JOB_POLL),
+      );
+    }
+    for (const [name, sweep] of Object.entries(sweeps)) {
+      tasks.set(
+        name,
+        repeating(ctx, name, () => sweep(ctx), SWEEP_POLL),
+      );
+    }
+  }
+
+  return {
+    boss,
+    wake: (name) => tasks.get(name).wake(),
+    start: () => tasks.forEach((task) => task.start()),
+    /** Finishes everything that is due now, and whatever that makes due. */
+    async drain() {
+      for (let done = 1; done;) {
+        done = 0;
+        for (const task of tasks.values()) done += (await task.run()) ?? 0;
+      }
+    },
+    async stop() {
+      await Promise.all([...tasks.values()].map((task) => task.stop()));
+      await boss.stop({ graceful: false });
+    },
+  };
+}
+
+/** Queues a job with the caller's transaction. `data` holds ids only, since it is stored unencrypted. */
+export async function enqueue(ctx, name, data) {
+  const db = { executeSql: (text, values) => ctx.db.executeQuery(CompiledQuery.raw(text, values)) };
+  // pg-boss delivers a job only after its start, and the embedded database's clock counts whole milliseconds.
+  await ctx.worker.boss.send(name, data, { db, startAfter: new Date(0) });
+  ctx.afterCommit(() => ctx.worker.wake(name));
+}
+
+/** A sweep's loop: one row that fails does not hold up the rest. Counts the rows for which `handle` did not say false. */
+export async function forEachDue(ctx, rows, handle) {
+  let done = 0;
+  for (const row of rows) {
+    try {
+      if ((await handle(row)) !== false) done += 1;
+    } catch (err) {
+      ctx.log.error({ err }, 'due work failed');
+    }
+  }
+  return done;
+}

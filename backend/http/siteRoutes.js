@@ -1,0 +1,37 @@
+import { SERVICES } from '#rules/services.js';
+
+export const site = {
+  routes: [
+    {
+      method: 'GET',
+      path: '/health',
+      access: 'open',
+      summary: 'Answers once the server is up',
+      run: () => ({ ok: true }),
+    },
+    {
+      method: 'GET',
+      path: '/config',
+      access: 'open',
+      summary: 'What the app needs to know about this server',
+      run: (ctx) =>
+        Object.assign(
+          { trial: false, samples: [], cardFormUrl: ctx.gateway.cardFormUrl },
+          ...ctx.features.map((feature) => feature.appConfig?.(ctx)),
+        ),
+    },
+    {
+      method: 'GET',
+      path: '/openapi.json',
+      access: 'open',
+      summary: 'This API, as OpenAPI',
+      run: (_ctx, { request }) => request.server.swagger(),
+    },
+    {
+      method: 'GET',
+      path: '/services',
+      summary: 'The whole service catalogue',
+      run: () => ({ items: SERVICES, nextCursor: null }),
+    },
+  ],
+};
