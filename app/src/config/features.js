@@ -5,5 +5,6 @@
 export const FEATURES = [
   // One line each, so that additions merge.
   require('../hooks/notifications').notificationsFeature,
+  require('../hooks/requests').requestsFeature,
   require('../screens/medications/ReminderCompanion').medicationsFeature,
 ];

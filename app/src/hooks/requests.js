@@ -1,0 +1,54 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import * as requests from '../api/requests';
+import { pagedQuery, refetchKeys } from './queryClient';
+
+export const requestKeys = {
+  all: ['requests'],
+  lists: ['requests', 'list'],
+  list: (status) => ['requests', 'list', status ?? 'any'],
+  one: (id) => ['requests', id],
+  reach: (place) => ['experts', 'reach', place],
+};
+
+export const requestsFeature = {
+  frames: {
+    'offer.new': ({ requestId }) => [requestKeys.lists, requestKeys.one(requestId)],
+    // Whatever else changes a request or its offers also notifies the client.
+    'notification.new': () => [requestKeys.all],
+  },
+};
+
+/** The client's own requests, newest first. `status` may be `open`. */
+export const useOwnRequests = (status) =>
+  useInfiniteQuery(pagedQuery(requestKeys.list(status), (cursor) => requests.fetchRequests({ status, cursor })));
+
+/** One request with its `offers`. Without an id nothing is fetched. */
+export const useRequest = (id) =>
+  useQuery({ queryKey: requestKeys.one(id), queryFn: () => requests.fetchRequest(id), enabled: Boolean(id) });
+
+export const useReach = (place) =>
+  useQuery({
+    queryKey: requestKeys.reach(place),
+    queryFn: () => requests.fetchReach(place),
+    enabled: Boolean(place.city),
+  });
+
+export function usePostRequest() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: requests.postRequest,
+    onSuccess: () => {
+      refetchKeys(queryClient, [requestKeys.lists]);
+    },
+  });
+}
+
+/** A refusal means that the request has changed, so it is fetched again either way. */
+function useRequestChange(mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({ mutationFn, onSettled: () => refetchKeys(queryClient, [requestKeys.all]) });
+}
+
+export const useCloseRequest = (id) => useRequestChange((reason) => requests.closeRequest(id, reason));
+
+export const useOpenToAll = (id) => useRequestChange(() => requests.openRequestToAll(id));
