@@ -3,6 +3,7 @@
 const request = ({ requestId }) => `/requests/${requestId}`;
 const ownOffer = ({ requestId }) => `/requests/${requestId}/offer`;
 const visit = ({ appointmentId }) => `/appointments/${appointmentId}`;
+const thread = ({ requestId, expertId }) => `/chat/${requestId}/${expertId}`;
 const profile = () => '/my-profile';
 
 const notice = (group, path, tr, en) => ({ group, path, text: { tr, en } });
@@ -44,6 +45,7 @@ export const NOTICES = {
     'Randevu oluşturulamadı, ödemeniz iade ediliyor',
     'No booking was made, and your payment is being refunded',
   ),
+  message_received: notice('messages', thread, 'Yeni bir mesajınız var', 'You have a new message'),
   verification_approved: notice('verification', profile, 'Belgeleriniz onaylandı', 'Your documents were approved'),
   verification_rejected: notice(
     'verification',
