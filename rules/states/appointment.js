@@ -1,0 +1,100 @@
+// A visit is an appointment with what has happened since it was booked: `changes` (the live ones, one a side at most),
+// `lateTerms`, `disputedAt`, `disputedBy`, `settledAt`, `reviewed`, `clientJoinedAt` and `expertJoinedAt`.
+import { shareOf } from '../money.js';
+import { HOUR, millis, MINUTE } from '../time.js';
+import { freeCancellationEnd } from './offer.js';
+
+export const NO_SHOW_WAIT = 15 * MINUTE;
+export const DISPUTE_WINDOW = 24 * HOUR;
+export const ANSWER_TIME = 24 * HOUR;
+export const FINAL_STATUSES = ['completed', 'cancelled', 'no_show'];
+
+export const disputeDeadline = (visit) => millis(visit.endsAt) + DISPUTE_WINDOW;
+
+export const changeBy = (visit, side) => visit.changes.find((change) => change.askedBy === side);
+
+export const openCancellation = (visit) =>
+  visit.changes.find((change) => change.askedBy === 'client' && change.kind === 'cancel');
+
+/** The changes that the expert may carry out as a move: asked for by the client, or agreed to. */
+export const agreedMoves = (visit) =>
+  visit.changes.filter((change) => change.startsAt && (change.askedBy === 'client' || change.status === 'agreed'));
+
+/** When a cancellation that the expert has not applied goes to staff. */
+export const escalationTime = (visit, askedAt) => Math.min(millis(askedAt) + ANSWER_TIME, millis(visit.startsAt));
+
+export const isLate = (visit, askedAt) => visit.lateTerms || millis(askedAt) >= freeCancellationEnd(visit.startsAt);
+
+export const inDispute = (visit) => Boolean(visit.disputedAt) && !visit.settledAt;
+
+/** What the client gets back for backing out at this instant. A no-show counts as backing out late. */
+export function clientRefund(visit, askedAt) {
+  const lateTermsApply = isLate(visit, askedAt) && !changeBy(visit, 'expert');
+  return lateTermsApply ? shareOf(visit.priceTRY, visit.lateRefundPercent) : visit.priceTRY;
+}
+
+/** What the client gets back when the expert cancels: what was fixed at their request, and otherwise everything. */
+export function cancellationRefund(visit) {
+  const asked = openCancellation(visit);
+  return asked && !changeBy(visit, 'expert') ? asked.refundTRY : visit.priceTRY;
+}
+
+/** Staff cannot take back a refund, nor give less than a cancellation request has fixed. */
+export const leastRefund = (visit) =>
+  Math.max(visit.refundTRY, openCancellation(visit) ? cancellationRefund(visit) : 0);
+
+const refuse = (code, test) => (visit, now) => (test(visit, now) ? code : null);
+
+const firstOf =
+  (...guards) =>
+  (visit, now) =>
+    guards.map((guard) => guard(visit, now)).find(Boolean);
+
+const started = refuse('visit_started', (visit, now) => now >= millis(visit.startsAt));
+const notStarted = refuse('visit_not_started', (visit, now) => now < millis(visit.startsAt));
+const disputed = refuse('visit_disputed', inDispute);
+const disputedByParty = refuse('visit_disputed', (visit) => inDispute(visit) && visit.disputedBy !== 'system');
+const undisputed = refuse('visit_not_disputed', (visit) => !inDispute(visit));
+const windowClosed = refuse('visit_settled', (visit, now) => visit.settledAt || now >= disputeDeadline(visit));
+const windowOpen = refuse('visit_not_due', (visit, now) => now < disputeDeadline(visit));
+const cancellationOpen = refuse('cancellation_open', openCancellation);
+const noAgreedMove = refuse('time_not_agreed', (visit) => !agreedMoves(visit).length);
+const noProposal = refuse('change_not_open', (visit) => changeBy(visit, 'expert')?.status !== 'open');
+const tooSoon = refuse('no_show_too_early', (visit, now) => now < millis(visit.startsAt) + NO_SHOW_WAIT);
+const clientJoined = refuse('client_joined', (visit) => visit.mode === 'video' && visit.clientJoinedAt);
+const expertAbsent = refuse('expert_not_joined', (visit) => visit.mode === 'video' && !visit.expertJoinedAt);
+const reviewed = refuse('already_reviewed', (visit) => visit.reviewed);
+
+const BOTH = ['client', 'expert'];
+
+const row = (from, action, who, to, ...guards) => ({ from, action, who, to, when: firstOf(...guards) });
+
+const HELD = ['confirmed', 'completed', 'no_show'];
+
+export const APPOINTMENT_STATES = {
+  name: 'appointment',
+  rows: [
+    row('confirmed', 'ask', BOTH, 'confirmed', started, disputed),
+    row('confirmed', 'withdraw', BOTH, 'confirmed', started),
+    row('confirmed', 'agree', ['client'], 'confirmed', started, noProposal),
+    row('confirmed', 'reschedule', ['expert'], 'confirmed', started, disputed, noAgreedMove),
+    // Applying a cancellation that has gone to staff gives what they would have to give.
+    row('confirmed', 'cancel', ['expert'], 'cancelled', disputedByParty),
+    row('confirmed', 'complete', ['expert'], 'completed', notStarted, cancellationOpen, disputed),
+    row('confirmed', 'complete', ['system'], 'completed', windowOpen, cancellationOpen, disputed),
+    row(
+      'confirmed',
+      'noShow',
+      ['expert'],
+      'no_show',
+      ...[tooSoon, cancellationOpen, disputed, windowClosed, clientJoined, expertAbsent],
+    ),
+    row('completed', 'review', ['client'], 'completed', reviewed),
+    ...HELD.flatMap((status) => [
+      row(status, 'dispute', BOTH, status, notStarted, disputed, windowClosed),
+      row(status, 'settle:cancelled', ['staff'], 'cancelled', undisputed),
+      row(status, 'settle:completed', ['staff'], 'completed', undisputed, notStarted),
+      row(status, 'settle:no_show', ['staff'], 'no_show', undisputed, notStarted),
+    ]),
+  ],
+};
