@@ -3,3 +3,4 @@ export * from './account';
 export * from './screens';
 export * from './medications';
 export * from './reminders';
+export * from './visit';

@@ -1,5 +1,31 @@
-import { Page } from '../../../organisms/Page';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppointmentList } from '../../../hooks/appointments';
+import { Segments } from '../../../molecules/Segments';
+import { openScreen } from '../../../navigation/routes';
+import { ListPage } from '../../../organisms/ListPage';
+import { VisitCard } from '../../../organisms/VisitCard';
 
-export function AppointmentListScreen() {
-  return <Page />;
+export function AppointmentListScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [when, setWhen] = useState('upcoming');
+  const options = ['upcoming', 'past'].map((value) => ({ value, label: t(`visit.${value}.tab`) }));
+  return (
+    <ListPage
+      query={useAppointmentList(when)}
+      top={<Segments label={t('screens.Appointments')} options={options} value={when} onChange={setWhen} />}
+      renderItem={(appointment) => (
+        <VisitCard
+          appointment={appointment}
+          onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
+        />
+      )}
+      empty={{
+        icon: when === 'past' ? 'history' : 'calendar',
+        title: t(`visit.${when}.none`),
+        hint: t(`visit.${when}.hint`),
+        action: when === 'upcoming' && { title: t('visit.describeNeed'), onPress: () => openScreen('Home') },
+      }}
+    />
+  );
 }
