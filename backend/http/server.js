@@ -1,6 +1,6 @@
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { notFound } from '../core/problem.js';
 import { StartError } from '../core/settings.js';
 import { socketPlugin } from '../live/socket.js';
@@ -39,7 +39,7 @@ function logReply(request, reply, done) {
 export async function serve(ctx, { web = true, background = true } = {}) {
   const app = Fastify({
     loggerInstance: ctx.log,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_BYTES,
     frameworkErrors: sendProblem,
   });

@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+import { CONSENT_VERSION } from '#rules/schemas/account.js';
+import { firstRow } from '../db/rows.js';
+
+/** Everything of a user `u` that they may see of themselves. */
+export const USER_COLUMNS = sql.raw(`
+  u.id, u.role, u.name, u.email, u.city, u.language, u.created_at, u.deletion_requested_at,
+  exists (select from consents c where c.user_id = u.id and c.kind = 'health_data'
+          and c.version = ${CONSENT_VERSION} and c.withdrawn_at is null) as health_consent`);
+
+export const readUser = (ctx, id) => firstRow(ctx, sql`select ${USER_COLUMNS} from users u where u.id = ${id}`);
+
+export function findOrCreateUser(ctx, email, language = 'tr') {
+  return firstRow(
+    ctx,
+    sql`insert into users as u (email, language, created_at) values (${email}, ${language}, ${new Date(ctx.clock.now())})
+        on conflict (email) do update set email = excluded.email returning ${USER_COLUMNS}`,
+  );
+}

@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+import { freeCancellationEnd } from '#rules/states/offer.js';
+import { DAY, MINUTE } from '#rules/time.js';
+import { pageOf, readCursor } from '../core/paging.js';
+import { found } from '../core/problem.js';
+import { allRows, firstRow } from '../db/rows.js';
+import { CARD_COLUMNS, expertCard } from '../experts/card.js';
+
+const SELECT = sql`select a.*, r.category, r.district, r.details_sealed, r.course_id, c.name as client_name,
+    pay.gateway_ref, pay.refund_owed, pay.refund_paid, ${CARD_COLUMNS}
+  from appointments a join requests r on r.id = a.request_id join payments pay on pay.id = a.payment_id
+  join users c on c.id = a.client_id join users eu on eu.id = a.expert_id join expert_profiles p on p.user_id = a.expert_id`;
+
+const isPartyTo = (user) => sql`${sql.raw(user.role === 'expert' ? 'a.expert_id' : 'a.client_id')} = ${user.id}`;
+
+function appointmentView(ctx, user, row) {
+  // The expert needs the client's door only until the visit is settled.
+  const doorClosed = row.mode === 'home' && user.role === 'expert' && (row.settledAt || row.status === 'cancelled');
+  const place = (doorClosed ? null : ctx.vault.openJson(row.placeSealed)) ?? {};
+  return {
+    id: row.id,
+    reference: row.reference,
+    requestId: row.requestId,
+    offerId: row.offerId,
+    courseId: row.courseId,
+    clientId: row.clientId,
+    expertId: row.expertId,
+    service: row.service,
+    category: row.category,
+    city: row.city,
+    district: row.district,
+    startsAt: row.startsAt,
+    endsAt: row.endsAt,
+    durationMin: (row.endsAt - row.startsAt) / MINUTE,
+    mode: row.mode,
+    address: place.address ?? null,
+    contactName: place.contactName ?? null,
+    contactPhone: place.contactPhone ?? null,
+    priceTRY: row.price,
+    paymentRef: row.gatewayRef ?? row.paymentId,
+    lateRefundPercent: row.lateRefundPercent,
+    freeCancelUntil: new Date(freeCancellationEnd(row.startsAt)),
+    refundTRY: row.refundOwed,
+    refundPending: row.refundPaid < row.refundOwed,
+    status: row.status,
+    videoRoom: row.status === 'cancelled' ? null : row.videoRoom,
+    disputedAt: row.disputedAt,
+    settledAt: row.settledAt,
+    createdAt: row.createdAt,
+    expert: expertCard(row),
+    client: { id: row.clientId, name: row.clientName },
+  };
+}
+
+async function readOne(ctx, user, condition) {
+  const row = found(await firstRow(ctx, sql`${SELECT} where ${condition} and ${isPartyTo(user)}`));
+  return { ...appointmentView(ctx, user, row), need: ctx.vault.openJson(row.detailsSealed)?.need ?? null };
+}
+
+export const appointmentFor = (ctx, user, id) => readOne(ctx, user, sql`a.id = ${id}`);
+
+export const appointmentOfPayment = (ctx, user, paymentId) => readOne(ctx, user, sql`a.payment_id = ${paymentId}`);
+
+/** Upcoming visits run soonest first; past ones, and all of them, latest first. */
+export async function listAppointments(ctx, user, { when, cursor, limit }) {
+  const now = ctx.clock.now();
+  const upcoming = sql`(a.status = 'confirmed' and a.ends_at > ${new Date(now)} and a.starts_at > ${new Date(now - DAY)})`;
+  const [beyond, order] = (when === 'upcoming' ? ['>', 'asc'] : ['<', 'desc']).map((text) => sql.raw(text));
+  const last = readCursor(cursor, 'instant', 'id');
+  const rows = await allRows(
+    ctx,
+    sql`${SELECT} where ${isPartyTo(user)} ${{ upcoming: sql`and ${upcoming}`, past: sql`and not ${upcoming}` }[when] ?? sql``}
+        ${last ? sql`and (a.starts_at, a.id) ${beyond} (${last[0]}, ${last[1]})` : sql``}
+        order by a.starts_at ${order}, a.id ${order} limit ${sql.lit(limit + 1)}`,
+  );
+  return pageOf(
+    rows,
+    limit,
+    (row) => [row.startsAt, row.id],
+    (row) => appointmentView(ctx, user, row),
+  );
+}

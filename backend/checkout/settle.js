@@ -1,0 +1,88 @@
+// Money is kept if and only if there is a booking. Every answer from the gateway, however it arrives, ends up here.
+import { sql } from 'kysely';
+import { DAY, MINUTE, SECOND } from '#rules/time.js';
+import { forEachDue } from '../core/worker.js';
+import { allRows, firstRow } from '../db/rows.js';
+import { lockUser, transact } from '../db/transact.js';
+import { emit } from '../live/hub.js';
+import { notify } from '../notifications/notify.js';
+import { lockOffer } from '../offers/send.js';
+import { book } from './book.js';
+import { lookUp } from './gateway.js';
+import { oweRefund, writeLedger } from './refunds.js';
+
+// A charge that the gateway has still not heard of after this long never reached it.
+const IN_FLIGHT = MINUTE;
+const RECHECK = { pending: 15 * SECOND, abandoned: 5 * MINUTE };
+const WATCH = DAY;
+
+export const isUnsettled = (payment) => payment.status in RECHECK;
+
+async function releaseHold(tx, payment) {
+  await sql`update requests set held_offer_id = null, held_until = null where id = ${payment.requestId}`.execute(tx.db);
+  emit(tx, [payment.clientId], 'request.changed', { requestId: payment.requestId });
+}
+
+async function keepOrReturn(tx, deal) {
+  const { id, clientId, requestId, amount } = deal.payment;
+  await writeLedger(tx, 'charge', id, amount);
+  if (await book(tx, deal)) return 'confirmed';
+  await oweRefund(tx, id, amount);
+  await notify(tx, [{ userId: clientId, kind: 'payment_returned', key: id, refs: { requestId } }]);
+  return 'returned';
+}
+
+function unchargedStatus(payment, { state }, now, backedOut) {
+  if (state === 'declined') return payment.status === 'pending' ? 'declined' : payment.status;
+  const leftChallenge = state === 'challenge' && (backedOut || payment.heldUntil <= now);
+  const neverArrived = state === 'unknown' && now - payment.createdAt >= IN_FLIGHT;
+  return leftChallenge || neverArrived ? 'abandoned' : payment.status;
+}
+
+/** An abandoned payment could still be charged, so it is watched until the gateway says no or a day has passed. */
+function nextCheck(payment, status, { state }, now) {
+  const over =
+    state === 'declined' || (status === 'abandoned' && state !== 'unreachable' && now - payment.createdAt > WATCH);
+  if (over || !RECHECK[status]) return null;
+  return new Date(
+    Math.min(now + RECHECK[status], status === 'pending' && payment.heldUntil > now ? payment.heldUntil : Infinity),
+  );
+}
+
+/** Applies the gateway's outcome to a payment, and returns the payment as it then stands. Safe to repeat. */
+export function settle(ctx, { id, expertId, offerId }, outcome, { backedOut = false } = {}) {
+  return transact(ctx, async (tx) => {
+    await lockUser(tx, expertId);
+    const { request, offer } = await lockOffer(tx, offerId);
+    const payment = await firstRow(tx, sql`select * from payments where id = ${id} for no key update`);
+    const charged = outcome.state === 'charged';
+    if (!isUnsettled(payment) && !(charged && payment.status === 'declined')) return payment;
+
+    const now = tx.clock.now();
+    const status = charged
+      ? await keepOrReturn(tx, { payment, request, offer })
+      : unchargedStatus(payment, outcome, now, backedOut);
+    const released = payment.status === 'pending' && status !== 'confirmed' && (status !== 'pending' || backedOut);
+    if (released) await releaseHold(tx, payment);
+    return firstRow(
+      tx,
+      sql`update payments set status = ${status}, check_at = ${nextCheck(payment, status, outcome, now)},
+            held_until = ${released ? new Date(now) : payment.heldUntil},
+            door_sealed = ${status === 'pending' ? payment.doorSealed : null},
+            challenge_url = ${status === 'pending' ? (outcome.challengeUrl ?? payment.challengeUrl) : null},
+            gateway_ref = ${outcome.reference ?? payment.gatewayRef}
+          where id = ${id} returning *`,
+    );
+  });
+}
+
+export const reconcile = async (ctx, payment, options) => settle(ctx, payment, await lookUp(ctx, payment.id), options);
+
+/** Finds out what became of payments whose answer was lost, or whose server died. */
+export async function reconcileDue(ctx) {
+  const due = await allRows(
+    ctx,
+    sql`select * from payments where check_at <= ${new Date(ctx.clock.now())} order by check_at limit 50`,
+  );
+  return forEachDue(ctx, due, (payment) => reconcile(ctx, payment));
+}

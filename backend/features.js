@@ -1,0 +1,23 @@
+import { housekeeping } from './core/housekeeping.js';
+import { site } from './http/siteRoutes.js';
+import { accounts } from './accounts/index.js';
+import { appointments } from './appointments/index.js';
+import { checkout } from './checkout/index.js';
+import { medications } from './medications/index.js';
+import { notifications } from './notifications/index.js';
+import { offers } from './offers/index.js';
+import { requests } from './requests/index.js';
+
+/** A feature is any of: routes, jobs, sweeps, frames, outgoingFrames, plugin, appConfig and webSources. */
+// prettier-ignore
+export const FEATURES = [
+  site,
+  housekeeping,
+  accounts,
+  notifications,
+  requests,
+  offers,
+  checkout,
+  appointments,
+  medications,
+];

@@ -1,0 +1,86 @@
+import { sql } from 'kysely';
+import { dayEnd, dayStart } from '#rules/time.js';
+import { bySeq, pageOf, seqBefore } from '../core/paging.js';
+import { found } from '../core/problem.js';
+import { allRows, firstRow } from '../db/rows.js';
+import { calendarOf } from '../offers/calendar.js';
+import { offersOf } from '../offers/queries.js';
+import { feedView, offerSummary } from './view.js';
+
+/** For a request `r` and a profile `p`. Districts narrow only the cities in which the expert has named some. */
+export const TRAVELS_THERE = sql.raw(`(r.mode <> 'home' or p.travel_districts = '{}'
+  or r.city || '/' || r.district = any(p.travel_districts)
+  or not exists (select from unnest(p.travel_districts) d where starts_with(d, r.city || '/')))`);
+
+export const MATCHES_EXPERT = sql`(r.category = any(p.live_categories) and (r.only_expert_id = p.user_id
+  or (r.only_expert_id is null and r.city = any(p.cities) and ${TRAVELS_THERE})))`;
+
+const FOR_EXPERT = sql.raw(`r.*, summary.offer_count, (select name from users where id = r.client_id) as client_name,
+  (select id from offers where request_id = r.id and expert_id = p.user_id and status = 'sent') as my_offer_id`);
+
+async function waitingFor(ctx, expertId) {
+  return firstRow(
+    ctx,
+    sql`select p.live_categories <> '{}' as approved,
+          (select count(*) from requests r
+           where r.status = 'open' and r.only_expert_id is null and r.expires_at > ${new Date(ctx.clock.now())}
+             and r.city = any(p.cities) and r.category = any(p.categories) and r.category <> all(p.live_categories)
+             and not p.categories <@ p.live_categories) as waiting_count
+        from expert_profiles p where p.user_id = ${expertId}`,
+  );
+}
+
+/** Reads one page from the index of each of the expert's cities and categories, so the cost ignores the city's size. */
+export async function listFeed(ctx, expertId, { cursor, limit, category, mode, district }) {
+  const now = ctx.clock.now();
+  const filters = Object.entries({ category, mode, district }).filter(([, value]) => value);
+  const wanted = sql`r.status = 'open' and r.expires_at > ${new Date(now)} and r.seq < ${seqBefore(cursor)}
+    and not exists (select from hidden_requests where expert_id = p.user_id and request_id = r.id)
+    ${sql.join(
+      filters.map(([column, value]) => sql`and r.${sql.id(column)} = ${value}`),
+      sql` `,
+    )}`;
+  const newest = sql`order by seq desc limit ${sql.lit(limit + 1)}`;
+  const rows = await allRows(
+    ctx,
+    sql`select ${FOR_EXPERT} from expert_profiles p
+        cross join lateral (
+          select r.* from unnest(p.cities) c (name), unnest(p.live_categories) k (name), lateral (
+            select r.* from requests r where r.city = c.name and r.category = k.name and r.only_expert_id is null
+              and ${wanted} and ${TRAVELS_THERE} ${newest}) r
+          union all
+          select r.* from requests r where r.only_expert_id = p.user_id and r.category = any(p.live_categories) and ${wanted}
+          ${newest}) r
+        ${offerSummary(now)} where p.user_id = ${expertId} order by r.seq desc`,
+  );
+  return { ...pageOf(rows, limit, bySeq, (row) => feedView(ctx, row)), ...(await waitingFor(ctx, expertId)) };
+}
+
+/** An expert may open a request that is in their feed, or one they have offered on while approved for its category. */
+async function visibleRequest(ctx, expertId, requestId) {
+  const now = ctx.clock.now();
+  const row = await firstRow(
+    ctx,
+    sql`select ${FOR_EXPERT}, mine.has_offered from requests r join expert_profiles p on p.user_id = ${expertId}
+        cross join lateral (select exists (select from offers where request_id = r.id and expert_id = p.user_id) as has_offered) mine
+        ${offerSummary(now)}
+        where r.id = ${requestId} and r.category = any(p.live_categories)
+          and (mine.has_offered or (r.status = 'open' and r.expires_at > ${new Date(now)} and ${MATCHES_EXPERT}))`,
+  );
+  return found(row);
+}
+
+export async function readFeedRequest(ctx, expertId, requestId) {
+  const row = await visibleRequest(ctx, expertId, requestId);
+  const calendar = await calendarOf(ctx, expertId, { start: dayStart(row.windowStart), end: dayEnd(row.windowEnd) });
+  return { ...feedView(ctx, row), offers: await offersOf(ctx, row, expertId), calendar };
+}
+
+export async function hideRequest(ctx, expertId, requestId) {
+  await visibleRequest(ctx, expertId, requestId);
+  await sql`insert into hidden_requests values (${expertId}, ${requestId}) on conflict do nothing`.execute(ctx.db);
+}
+
+export async function unhideRequest(ctx, expertId, requestId) {
+  await sql`delete from hidden_requests where expert_id = ${expertId} and request_id = ${requestId}`.execute(ctx.db);
+}
