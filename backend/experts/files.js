@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR } from '#rules/time.js';
+import { badInput } from '../core/problem.js';
+import { throttle } from '../core/throttle.js';
+
+const UPLOADS = { name: 'uploads', max: 120, per: HOUR };
+
+export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
+/** Counts an upload against its sender, and gives its media type as the bytes tell it. */
+export async function admitUpload(ctx, user, bytes, accepted) {
+  await throttle(ctx, UPLOADS, user.id);
+  const { fileTypeFromBuffer } = await import('file-type');
+  const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
+  if (!accepted.includes(type?.mime)) throw badInput({ file: 'unsupported_file' });
+  return type.mime;
+}
+
+/** Removes a file once the caller's transaction has committed. */
+export function discardFile(ctx, id) {
+  ctx.afterCommit(() => ctx.files.remove(id).catch((err) => ctx.log.error({ err, id }, 'file was not removed')));
+}
+
+/** Seals and stores the bytes, then lets `record(id)` write the row. A refused file is not kept. */
+export async function keepFile(ctx, bytes, record) {
+  const id = randomUUID();
+  await ctx.files.put(id, ctx.vault.sealBytes(bytes));
+  try {
+    await record(id);
+  } catch (error) {
+    // After any other failure the row may have been committed, and would then need its file.
+    if (error.status) await ctx.files.remove(id);
+    throw error;
+  }
+  return id;
+}
+
+export const openFile = async (ctx, id) => ctx.vault.openBytes(await ctx.files.get(id));

@@ -1,0 +1,3 @@
+import { expertRoutes } from './routes.js';
+
+export const experts = { routes: expertRoutes };

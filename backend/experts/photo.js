@@ -1,0 +1,42 @@
+import { badInput, found } from '../core/problem.js';
+import { expertCard } from './card.js';
+import { admitUpload, discardFile, IMAGE_TYPES, keepFile, openFile } from './files.js';
+import { changeStanding, standingOf } from './standing.js';
+
+const SIDE = 512;
+// Above the 108 megapixels of the larger phone cameras.
+const MOST_PIXELS = 120_000_000;
+
+/** An upright square JPEG. sharp writes no metadata unless asked, so the place where it was taken is gone. */
+async function portraitFrom(bytes) {
+  const { default: sharp } = await import('sharp');
+  try {
+    return await sharp(bytes, { limitInputPixels: MOST_PIXELS, autoOrient: true })
+      .timeout({ seconds: 10 })
+      .resize(SIDE, SIDE)
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 82 })
+      .toBuffer();
+  } catch (error) {
+    throw badInput({ file: /pixel limit/.test(error.message) ? 'too_many_pixels' : 'unsupported_file' });
+  }
+}
+
+export async function savePhoto(ctx, user, file) {
+  await admitUpload(ctx, user, file, IMAGE_TYPES);
+  await keepFile(ctx, await portraitFrom(file), (photoId) =>
+    changeStanding(ctx, user.id, async (tx, before) => {
+      await tx.db.updateTable('expertProfiles').set({ photoId }).where('userId', '=', user.id).execute();
+      if (before.photoId) discardFile(tx, before.photoId);
+    }),
+  );
+  return { photoUrl: expertCard(await standingOf(ctx, user.id)).photoUrl };
+}
+
+/** Documents share the store, so only an id that is somebody's photo is served. */
+export async function sendPhoto(ctx, id, reply) {
+  found(await ctx.db.selectFrom('expertProfiles').select('userId').where('photoId', '=', id).executeTakeFirst());
+  const bytes = await openFile(ctx, id);
+  reply.type('image/jpeg').header('cache-control', 'private, max-age=604800, immutable');
+  return bytes;
+}
