@@ -8,4 +8,5 @@ export const FEATURES = [
   require('../hooks/appointments').appointmentsFeature,
   require('../hooks/requests').requestsFeature,
   require('../screens/medications/ReminderCompanion').medicationsFeature,
+  require('../hooks/offers').offersFeature,
 ];

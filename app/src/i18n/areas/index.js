@@ -4,3 +4,5 @@ export * from './screens';
 export * from './medications';
 export * from './reminders';
 export * from './visit';
+export * from './feed';
+export * from './offering';

@@ -1,5 +1,83 @@
-import { Page } from '../../../organisms/Page';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dayOf } from '#rules/time.js';
+import { useAppointmentList } from '../../../hooks/appointments';
+import { useOwnOffers } from '../../../hooks/offers';
+import { useFormat } from '../../../i18n/format';
+import { Notice } from '../../../molecules/Notice';
+import { Segments } from '../../../molecules/Segments';
+import { openScreen } from '../../../navigation/routes';
+import { ListPage } from '../../../organisms/ListPage';
+import { pagedItems } from '../../../utils/lists';
+import { needsNewTime } from '../molecules/offerWords';
+import { joined } from '../molecules/RequestBrief';
+import { OFFER_GROUPS, offerGroup, PAST_GROUPS, withHeadings } from './groups';
+import { GroupHeading, OwnOfferRow, VisitRow } from './molecules/JobRows';
+
+const kindOf = (row) => (row.group ? 'heading' : 'job');
 
 export function MyJobsScreen() {
-  return <Page />;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [view, setView] = useState('agenda');
+  const visits = useAppointmentList(view === 'past' ? 'past' : 'upcoming');
+  const sent = useOwnOffers('sent');
+  const ended = useOwnOffers('ended');
+  const standing = pagedItems(sent.data);
+  const stuck = standing.filter(needsNewTime).length;
+  // Ended offers follow the last page of the standing ones.
+  const pastSent = sent.isSuccess && !sent.hasNextPage && ended.data;
+  const lost = pastSent ? pagedItems(ended.data).filter(({ id }) => !standing.some((offer) => offer.id === id)) : [];
+
+  const byStatus = ({ group }) => ({ title: t(`jobs.groups.${group}`) });
+  const byDay = ({ group, members }) => ({
+    title: format.day(group),
+    note: joined(
+      t('jobs.visits', { count: members.length }),
+      format.lira(members.reduce((sum, visit) => sum + visit.priceTRY, 0)),
+    ),
+  });
+  const views = {
+    agenda: {
+      icon: 'calendar',
+      query: visits,
+      rows: () => withHeadings(pagedItems(visits.data), (visit) => dayOf(visit.startsAt)),
+      heading: byDay,
+      draw: (visit) => <VisitRow inAgenda visit={visit} />,
+    },
+    offers: {
+      icon: 'send',
+      query: pastSent ? ended : sent,
+      rows: () => withHeadings([...standing, ...lost], offerGroup, OFFER_GROUPS),
+      heading: byStatus,
+      draw: (offer) => <OwnOfferRow offer={offer} />,
+    },
+    past: {
+      icon: 'history',
+      query: visits,
+      rows: () => withHeadings(pagedItems(visits.data), (visit) => visit.status, PAST_GROUPS),
+      heading: byStatus,
+      draw: (visit) => <VisitRow visit={visit} />,
+    },
+  };
+  const { icon, query, rows, heading, draw } = views[view];
+  const options = Object.keys(views).map((value) => ({ value, label: t(`jobs.views.${value}`) }));
+  const toOffers = { title: t('jobs.seeOffers'), variant: 'outline', onPress: () => setView('offers') };
+  const toFeed = { title: t('offering.toFeed'), variant: 'outline', onPress: () => openScreen('Feed') };
+  return (
+    <ListPage
+      maxColumns={1}
+      top={<Segments label={t('screens.MyJobs')} options={options} value={view} onChange={setView} />}
+      header={
+        stuck && view === 'agenda' ? (
+          <Notice tone="amber" text={t('jobs.stuck', { count: stuck })} action={toOffers} />
+        ) : null
+      }
+      query={query}
+      items={rows()}
+      getItemType={kindOf}
+      renderItem={(row) => (row.group ? <GroupHeading {...heading(row)} /> : draw(row))}
+      empty={{ icon, title: t(`jobs.empty.${view}`), hint: t(`jobs.emptyHint.${view}`), action: toFeed }}
+    />
+  );
 }

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '../../../../atoms/Flex';
+import { StatusPill } from '../../../../atoms/StatusPill';
+import { Surface } from '../../../../atoms/Surface';
+import { Txt } from '../../../../atoms/Txt';
+import { CATEGORY_LOOKS, MODE_ICONS } from '../../../../constants/looks';
+import { useFormat } from '../../../../i18n/format';
+import { ListRow } from '../../../../molecules/ListRow';
+import { openScreen } from '../../../../navigation/routes';
+import { SPACE } from '../../../../theme';
+import { useOfferWords } from '../../molecules/offerWords';
+import { BriefLine, joined } from '../../molecules/RequestBrief';
+
+export function GroupHeading({ title, note }) {
+  return (
+    <Row spread wrap style={styles.heading}>
+      <Txt variant="heading" level={2}>
+        {title}
+      </Txt>
+      {note ? (
+        <Txt variant="caption" tone="inkSoft">
+          {note}
+        </Txt>
+      ) : null}
+    </Row>
+  );
+}
+
+function JobCard({ job, place, clientName, when, onPress, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useOfferWords();
+  return (
+    <Surface onPress={onPress}>
+      <ListRow
+        {...CATEGORY_LOOKS[place.category]}
+        title={clientName}
+        detail={words.service(job.service)}
+        after={<Txt variant="heading">{format.lira(job.priceTRY)}</Txt>}
+      />
+      <Column gap="xs">
+        <BriefLine icon="clock" text={when} />
+        <BriefLine
+          icon={MODE_ICONS[job.mode]}
+          text={joined(t(`modes.${job.mode}`), job.mode === 'home' && (job.address ?? place.district))}
+        />
+      </Column>
+      {children}
+    </Surface>
+  );
+}
+
+/** Under a day's heading, the hours are enough. */
+export function VisitRow({ visit, inAgenda }) {
+  const { t } = useTranslation();
+  const words = useOfferWords();
+  return (
+    <JobCard
+      job={visit}
+      place={visit}
+      clientName={visit.client.name}
+      when={words[inAgenda ? 'hours' : 'when'](visit.startsAt, visit.durationMin)}
+      onPress={() => openScreen('AppointmentDetail', { appointmentId: visit.id })}
+    >
+      {visit.disputedAt && !visit.settledAt ? <StatusPill tone="red" icon="flag" text={t('jobs.disputed')} /> : null}
+    </JobCard>
+  );
+}
+
+export function OwnOfferRow({ offer }) {
+  const words = useOfferWords();
+  const trouble = words.trouble(offer, offer.request);
+  return (
+    <JobCard
+      job={offer}
+      place={offer.request}
+      clientName={offer.request.clientName}
+      when={words.when(offer.proposedAt, offer.durationMin)}
+      onPress={() => openScreen('SendOffer', { requestId: offer.requestId })}
+    >
+      {trouble ? (
+        <Txt variant="label" tone={offer.obstacle ? 'amber' : 'inkSoft'}>
+          {trouble}
+        </Txt>
+      ) : null}
+    </JobCard>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: SPACE.xs } });
