@@ -13,8 +13,8 @@ export const requestKeys = {
 export const requestsFeature = {
   frames: {
     'offer.new': ({ requestId }) => [requestKeys.lists, requestKeys.one(requestId)],
-    // Whatever else changes a request or its offers also notifies the client.
-    'notification.new': () => [requestKeys.all],
+
+    'request.changed': () => [requestKeys.all],
   },
 };
 

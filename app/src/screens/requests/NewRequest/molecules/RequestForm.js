@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NEED_LENGTH } from '#rules/limits.js';
+import { resumedDraft } from '#rules/requestDraft.js';
+import { requestSchema } from '#rules/schemas/request.js';
+import { textLength } from '#rules/text.js';
+import { ActionButton } from '../../../../atoms/ActionButton';
+import { Column, Row } from '../../../../atoms/Flex';
+import { GlyphTile } from '../../../../atoms/GlyphTile';
+import { Surface } from '../../../../atoms/Surface';
+import { TextBox } from '../../../../atoms/TextBox';
+import { Txt } from '../../../../atoms/Txt';
+import { CATEGORY_LOOKS } from '../../../../constants/looks';
+import { useHealthConsent } from '../../../../hooks/consent';
+import { useForm } from '../../../../hooks/form';
+import { usePostRequest } from '../../../../hooks/requests';
+import { Notice } from '../../../../molecules/Notice';
+import { Page } from '../../../../organisms/Page';
+import { IconLine } from '../../molecules/IconLine';
+import { ReachNote } from '../../molecules/ReachNote';
+import { DetailFields, PlaceFields, WindowFields } from './Fields';
+
+function Step({ title, children }) {
+  return (
+    <Surface gap="lg">
+      <Txt variant="heading" level={3}>
+        {title}
+      </Txt>
+      {children}
+    </Surface>
+  );
+}
+
+export function RequestForm({ start, blank, resumed, today, drafts }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useForm(requestSchema, start);
+  const post = usePostRequest();
+  const ensureConsent = useHealthConsent();
+  const scroller = useRef(null);
+  const [restored, setRestored] = useState(resumed);
+  const { values } = form;
+  const { category } = values;
+
+  const save = useEffectEvent((draft) => (draft.need?.trim() ? drafts.keep(draft) : drafts.discard()));
+  const opening = useRef(values);
+  useEffect(() => {
+    if (values !== opening.current) save(values);
+  }, [values]);
+
+  // A form left open past midnight would otherwise start yesterday.
+  if (values.windowStart < today) form.change(resumedDraft(values, today));
+
+  const length = textLength(values.need ?? '');
+  const missing = NEED_LENGTH.min - length;
+  const lengthHint =
+    missing > 0
+      ? t(length ? 'newRequest.needMore' : 'newRequest.needEmpty', { min: NEED_LENGTH.min, missing })
+      : `${length} / ${NEED_LENGTH.max}`;
+  const tooLong = length > NEED_LENGTH.max && t('newRequest.needLess', { extra: length - NEED_LENGTH.max });
+
+  function send() {
+    // Mode and district, which have no default, are near the top.
+    if (!values.mode || (values.mode === 'home' && !values.district)) scroller.current?.scrollTo({ y: 0 });
+    form.submit(async (body) => {
+      if (!(await ensureConsent())) return;
+      const request = await post.mutateAsync(body);
+      await drafts.discard();
+      navigation.replace('RequestDetail', { requestId: request.id });
+    });
+  }
+
+  function startOver() {
+    form.reset(blank);
+    setRestored(false);
+  }
+
+  const footer = (
+    <>
+      <Notice tone="red" text={form.failure} />
+      <ActionButton
+        icon="send"
+        title={t('newRequest.post')}
+        disabled={missing > 0 || Boolean(tooLong)}
+        busy={form.busy}
+        onPress={send}
+      />
+    </>
+  );
+  return (
+    <Page footer={footer} scrollRef={scroller}>
+      <Row gap="md">
+        <GlyphTile {...CATEGORY_LOOKS[category]} size={52} />
+        <Column gap="xxs" grow>
+          <Txt variant="title" level={2}>
+            {t(`categories.${category}`)}
+          </Txt>
+          <Txt variant="caption" tone="inkSoft">
+            {t(`categoryLines.${category}`)}
+          </Txt>
+        </Column>
+      </Row>
+      {restored ? (
+        <Notice
+          icon="edit-3"
+          text={t('newRequest.restored')}
+          action={{ variant: 'outline', title: t('newRequest.startOver'), onPress: startOver }}
+        />
+      ) : null}
+      <Column gap="cards">
+        <Step title={t('newRequest.where')}>
+          <PlaceFields form={form} />
+          <ReachNote request={values} onCity={(city) => form.change({ city, district: undefined })} />
+        </Step>
+        <Step title={t('newRequest.what')}>
+          <TextBox
+            {...form.field('need')}
+            label={t('newRequest.need')}
+            placeholder={t(`needExamples.${category}`)}
+            rows={5}
+            hint={lengthHint}
+            error={tooLong || (missing > 0 ? undefined : form.errorOf('need'))}
+          />
+          <IconLine icon="lock" text={t('newRequest.privacy')} />
+          <IconLine icon="phone-call" tone="red" text={t('newRequest.emergency')} />
+        </Step>
+        <Step title={t('newRequest.when')}>
+          <WindowFields form={form} today={today} />
+        </Step>
+        <Step title={t('newRequest.more')}>
+          <DetailFields form={form} />
+        </Step>
+      </Column>
+    </Page>
+  );
+}

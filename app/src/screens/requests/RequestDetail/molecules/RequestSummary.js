@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../../atoms/ActionButton';
+import { Column, Row } from '../../../../atoms/Flex';
+import { Glyph } from '../../../../atoms/Glyph';
+import { StatusPill } from '../../../../atoms/StatusPill';
+import { Surface } from '../../../../atoms/Surface';
+import { Txt } from '../../../../atoms/Txt';
+import { CATEGORY_LOOKS } from '../../../../constants/looks';
+import { useFormat } from '../../../../i18n/format';
+import { FactRow } from '../../../../molecules/FactRow';
+import { ListRow } from '../../../../molecules/ListRow';
+import { openScreen } from '../../../../navigation/routes';
+import { placeText } from '../../molecules/placeText';
+
+/** What the client asked for. A `brief` one starts folded, so that the offers come first. */
+export function RequestSummary({ request, brief }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [choice, setChoice] = useState();
+  const unfolded = choice ?? !brief;
+  const facts = [
+    ['user', 'careFor', request.careFor && t(`careFor.${request.careFor}`)],
+    ['hash', 'age', request.ageBand?.replace('-', '–')],
+    ['clock', 'times', request.preferredTimes?.map((time) => t(`timesOfDay.${time}`)).join(', ')],
+    ['currency-try', 'budget', request.budgetNote],
+  ].filter(([, , value]) => value);
+  return (
+    <Surface>
+      <ListRow
+        {...CATEGORY_LOOKS[request.category]}
+        title={t(`categories.${request.category}`)}
+        detail={`${t(`modes.${request.mode}`)} · ${placeText(request)}`}
+        note={format.dateRange(request.windowStart, request.windowEnd)}
+        aria-expanded={unfolded}
+        onPress={() => setChoice(!unfolded)}
+        after={<Glyph name={unfolded ? 'chevron-up' : 'chevron-down'} tone="inkFaint" />}
+        style={{ paddingVertical: 0 }}
+      />
+      {unfolded ? (
+        <Column>
+          {request.need ? <Txt>{request.need}</Txt> : null}
+          {facts.map(([icon, name, value]) => (
+            <FactRow key={name} icon={icon} label={t(`newRequest.${name}`)} value={value} />
+          ))}
+          <FactRow icon="flag" label={t('requestDetail.status')}>
+            <StatusPill status={request.status} />
+          </FactRow>
+        </Column>
+      ) : null}
+      {request.courseId ? (
+        <Row>
+          <ActionButton
+            variant="outline"
+            size="small"
+            icon="calendar-sync-outline"
+            title={t('screens.Course')}
+            onPress={() => openScreen('Course', { courseId: request.courseId })}
+          />
+        </Row>
+      ) : null}
+    </Surface>
+  );
+}

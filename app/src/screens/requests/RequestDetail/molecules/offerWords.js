@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { serviceById } from '#rules/services.js';
+import { freeCancellationEnd } from '#rules/states/offer.js';
+import { useFormat } from '../../../../i18n/format';
+
+/** The wording that an offer's card and the comparison share. */
+export function useOfferWords(now) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return {
+    service: (offer) => serviceById(offer.service).name[format.language],
+    listed: (offer) => t('requestDetail.listed', { price: format.lira(offer.basePriceTRY) }),
+    accept: (offer) => `${t('requestDetail.accept')}: ${offer.expert.name}, ${format.lira(offer.priceTRY)}`,
+    refund({ proposedAt, lateRefundPercent: percent }) {
+      if (percent === 100) return t('requestDetail.refund.always');
+      const terms = freeCancellationEnd(proposedAt) > now ? 'early' : 'late';
+      return t(`requestDetail.refund.${terms}${percent ? 'Part' : 'None'}`, { percent });
+    },
+  };
+}

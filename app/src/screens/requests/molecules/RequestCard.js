@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { Divider } from '../../../atoms/Divider';
+import { Row } from '../../../atoms/Flex';
+import { Glyph } from '../../../atoms/Glyph';
+import { StatusPill } from '../../../atoms/StatusPill';
+import { Surface } from '../../../atoms/Surface';
+import { Txt } from '../../../atoms/Txt';
+import { CATEGORY_LOOKS } from '../../../constants/looks';
+import { useFormat } from '../../../i18n/format';
+import { ListRow } from '../../../molecules/ListRow';
+import { openScreen } from '../../../navigation/routes';
+
+function Standing({ request: { status, closeReason, offerCount, lowestPriceTRY } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (status !== 'open') {
+    return (
+      <Row wrap spread>
+        <StatusPill status={status} />
+        {status === 'closed' ? (
+          <Txt variant="caption" tone="inkSoft">
+            {t(`closeReasons.${closeReason}`)}
+          </Txt>
+        ) : null}
+      </Row>
+    );
+  }
+  if (!offerCount) return <StatusPill tone="amber" icon="clock" text={t('requests.waiting')} />;
+  return (
+    <Row wrap spread>
+      <StatusPill tone="brand" icon="tag" text={t('requests.offerCount', { count: offerCount })} />
+      {lowestPriceTRY ? (
+        <Txt variant="caption" tone="inkSoft">
+          {t('requests.lowest')} <Txt variant="heading">{format.lira(lowestPriceTRY)}</Txt>
+        </Txt>
+      ) : null}
+    </Row>
+  );
+}
+
+export function RequestCard({ request }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Surface grow onPress={() => openScreen('RequestDetail', { requestId: request.id })}>
+      <ListRow
+        {...CATEGORY_LOOKS[request.category]}
+        title={t(`categories.${request.category}`)}
+        detail={`${t(`modes.${request.mode}`)} · ${request.district ?? request.city}`}
+        note={format.dateRange(request.windowStart, request.windowEnd)}
+        after={<Glyph name="chevron-right" tone="inkFaint" />}
+      />
+      <Txt tone="inkSoft" numberOfLines={2} style={{ flexGrow: 1 }}>
+        {request.need}
+      </Txt>
+      <Divider />
+      <Standing request={request} />
+    </Surface>
+  );
+}

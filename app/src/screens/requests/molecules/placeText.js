@@ -1,0 +1,1 @@
+export const placeText = ({ city, district }) => (district ? `${district}, ${city}` : city);
