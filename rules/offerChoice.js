@@ -15,7 +15,9 @@ const SCORES = {
 export function standingOffers(offers, now) {
   return offers
     .filter((offer) => offer.status === 'sent')
-    .map((offer) => (!offer.obstacle && millis(offer.proposedAt) <= now ? { ...offer, obstacle: 'time_passed' } : offer));
+    .map((offer) =>
+      !offer.obstacle && millis(offer.proposedAt) <= now ? { ...offer, obstacle: 'time_passed' } : offer,
+    );
 }
 
 /** Payable offers come first. Equal ratings go by their number of reviews, and other ties by price, then time. */

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useAccountStore } from './account';
 
 // One value holds every category's draft: the store does not encrypt names, and a category is health data.
@@ -15,6 +15,9 @@ export function useRequestDraft(category) {
     );
   }, [store, category]);
   // A device that cannot store must still be able to post.
-  const keep = (values) => store.update(DRAFTS, (drafts) => ({ ...drafts, [category]: values })).catch(() => {});
-  return { draft, keep, discard: () => keep(undefined) };
+  const keep = useCallback(
+    (values) => store.update(DRAFTS, (drafts) => ({ ...drafts, [category]: values })).catch(() => {}),
+    [store, category],
+  );
+  return { draft, keep };
 }

@@ -6,3 +6,5 @@ export * from './reminders';
 export * from './visit';
 export * from './feed';
 export * from './offering';
+export * from './requests';
+export * from './requestDetail';

@@ -43,7 +43,12 @@ export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const requests = useOwnRequests('open');
   const seeAll = (
-    <ActionButton variant="link" size="small" title={t('common.seeAll')} onPress={() => navigation.navigate('MyRequests')} />
+    <ActionButton
+      variant="link"
+      size="small"
+      title={t('common.seeAll')}
+      onPress={() => navigation.navigate('MyRequests')}
+    />
   );
   return (
     <Page width="content">

@@ -20,7 +20,9 @@ export function MyRequestsScreen({ navigation }) {
       top={<Segments label={t('screens.MyRequests')} options={options} value={shown} onChange={setShown} />}
       renderItem={(request) => <RequestCard request={request} />}
       empty={{ icon: 'edit-3', title: t('requests.none'), hint: t('requests.noneHint') }}
-      footer={<ActionButton icon="plus" title={t('screens.NewRequest')} onPress={() => navigation.navigate('NewRequest')} />}
+      footer={
+        <ActionButton icon="plus" title={t('screens.NewRequest')} onPress={() => navigation.navigate('NewRequest')} />
+      }
     />
   );
 }

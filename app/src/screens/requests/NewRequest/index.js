@@ -16,8 +16,8 @@ import { RequestForm } from './molecules/RequestForm';
 function Composer({ category, earlier }) {
   const { city } = useUser();
   const today = dayOf(useNow(60_000));
-  const drafts = useRequestDraft(category);
-  if (drafts.draft === undefined) {
+  const { draft, keep } = useRequestDraft(category);
+  if (draft === undefined) {
     return (
       <Page>
         <Spinner />
@@ -26,10 +26,10 @@ function Composer({ category, earlier }) {
   }
   const blank = blankDraft({ category, city, today });
   // Edits made while posting again are a draft too, and belong to that request alone.
-  const resumed = drafts.draft && (!earlier || drafts.draft.from === earlier.id);
+  const resumed = draft && (!earlier || draft.from === earlier.id);
   const fresh = earlier ? { ...draftFrom(earlier, today), from: earlier.id } : blank;
-  const start = resumed ? resumedDraft(drafts.draft, today) : fresh;
-  return <RequestForm start={start} blank={blank} resumed={resumed} today={today} drafts={drafts} />;
+  const start = resumed ? resumedDraft(draft, today) : fresh;
+  return <RequestForm start={start} blank={blank} resumed={resumed} today={today} keepDraft={keep} />;
 }
 
 /** `from` is the id of an earlier request to post again. */

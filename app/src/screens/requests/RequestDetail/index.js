@@ -59,7 +59,11 @@ function LoadedRequest({ query, navigation }) {
     if (marks.size < 2 || offer.obstacle) return undefined;
     const ids = compared.map(({ id }) => id);
     const chosen = ids.includes(offer.id);
-    return { chosen, disabled: !chosen && ids.length >= COMPARED_AT_MOST, onPress: () => setTicked(toggled(ids, offer.id)) };
+    return {
+      chosen,
+      disabled: !chosen && ids.length >= COMPARED_AT_MOST,
+      onPress: () => setTicked(toggled(ids, offer.id)),
+    };
   }
 
   const header = (

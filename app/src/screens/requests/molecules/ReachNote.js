@@ -20,11 +20,21 @@ export function ReachNote({ request: { category, city, district, mode }, onCity 
   const places = onCity ? (nearby ?? []) : [];
   return (
     <Column gap="sm">
-      <Notice tone="amber" icon="users" title={t('requests.noReach')} text={t(places.length ? 'requests.tryNearby' : 'requests.noReachHint')} />
+      <Notice
+        tone="amber"
+        icon="users"
+        title={t('requests.noReach')}
+        text={t(places.length ? 'requests.tryNearby' : 'requests.noReachHint')}
+      />
       {places.length ? (
         <Row wrap>
           {places.map((place) => (
-            <Chip key={place.city} icon="map-pin" title={`${place.city} · ${place.km} km`} onPress={() => onCity(place.city)} />
+            <Chip
+              key={place.city}
+              icon="map-pin"
+              title={`${place.city} · ${place.km} km`}
+              onPress={() => onCity(place.city)}
+            />
           ))}
         </Row>
       ) : null}

@@ -7,11 +7,10 @@ import { Portrait } from '../../../../atoms/Portrait';
 import { Tappable } from '../../../../atoms/Tappable';
 import { Txt } from '../../../../atoms/Txt';
 import { useUser } from '../../../../hooks/account';
-import { useAppointments } from '../../../../hooks/appointments';
+import { useNextAppointment } from '../../../../hooks/appointments';
 import { useFormat } from '../../../../i18n/format';
 import { openScreen } from '../../../../navigation/routes';
 import { RADIUS, SPACE, useColors } from '../../../../theme';
-import { pagedItems } from '../../../../utils/lists';
 
 function NextVisit({ visit }) {
   const { t } = useTranslation();
@@ -39,7 +38,7 @@ export function HomeHero() {
   const { t } = useTranslation();
   const colors = useColors();
   const user = useUser();
-  const [visit] = pagedItems(useAppointments('upcoming').data);
+  const visit = useNextAppointment().data;
   return (
     <Column style={[styles.hero, { backgroundColor: colors.brand }]}>
       <View style={[styles.circle, styles.upper]} />

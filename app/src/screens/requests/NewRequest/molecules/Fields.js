@@ -5,13 +5,12 @@ import { districtsOf, PROVINCES } from '#rules/places.js';
 import { WINDOW_PRESETS } from '#rules/requestDraft.js';
 import { AGE_BANDS, CARE_FOR, TIMES_OF_DAY } from '#rules/schemas/request.js';
 import { addDays } from '#rules/time.js';
-import { Row } from '../../../../atoms/Flex';
+import { Column, Row } from '../../../../atoms/Flex';
 import { TextBox } from '../../../../atoms/TextBox';
 import { useFormat } from '../../../../i18n/format';
 import { ChoiceChips } from '../../../../molecules/ChoiceChips';
 import { DayGrid } from '../../../../organisms/DayGrid';
 import { PickerField } from '../../../../organisms/PickerSheet';
-import { Column } from '../../../../atoms/Flex';
 import { textWidth } from '../../molecules/textWidth';
 import { ModeCards } from './ModeCards';
 
@@ -91,7 +90,12 @@ export function DetailFields({ form }) {
   const { t } = useTranslation();
   return (
     <>
-      <ChoiceChips {...form.field('careFor')} optional label={t('newRequest.careFor')} options={optionsOf(CARE_FOR, t, 'careFor')} />
+      <ChoiceChips
+        {...form.field('careFor')}
+        optional
+        label={t('newRequest.careFor')}
+        options={optionsOf(CARE_FOR, t, 'careFor')}
+      />
       <ChoiceChips
         {...form.field('ageBand')}
         optional

@@ -24,13 +24,23 @@ export function ModeCards({ category, value, onChange, error }) {
             backgroundColor: colors[chosen ? 'brandTint' : 'card'],
           };
           return (
-            <Tappable key={mode} role="radio" aria-checked={chosen} onPress={() => onChange(mode)} style={[styles.card, look]}>
+            <Tappable
+              key={mode}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(mode)}
+              style={[styles.card, look]}
+            >
               <Row>
                 <Glyph name={MODE_ICONS[mode]} tone="brand" />
                 <Txt variant="strong" style={styles.name}>
                   {t(`modes.${mode}`)}
                 </Txt>
-                <Glyph name={chosen ? 'radiobox-marked' : 'radiobox-blank'} size={18} tone={chosen ? 'brand' : 'inkFaint'} />
+                <Glyph
+                  name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
+                  size={18}
+                  tone={chosen ? 'brand' : 'inkFaint'}
+                />
               </Row>
               <Txt variant="caption" tone="inkSoft">
                 {t(`newRequest.modeLines.${mode}`)}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NEED_LENGTH } from '#rules/limits.js';
 import { resumedDraft } from '#rules/requestDraft.js';
@@ -32,7 +32,7 @@ function Step({ title, children }) {
   );
 }
 
-export function RequestForm({ start, blank, resumed, today, drafts }) {
+export function RequestForm({ start, blank, resumed, today, keepDraft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useForm(requestSchema, start);
@@ -43,11 +43,10 @@ export function RequestForm({ start, blank, resumed, today, drafts }) {
   const { values } = form;
   const { category } = values;
 
-  const save = useEffectEvent((draft) => (draft.need?.trim() ? drafts.keep(draft) : drafts.discard()));
   const opening = useRef(values);
   useEffect(() => {
-    if (values !== opening.current) save(values);
-  }, [values]);
+    if (values !== opening.current) keepDraft(values.need?.trim() ? values : null);
+  }, [values, keepDraft]);
 
   // A form left open past midnight would otherwise start yesterday.
   if (values.windowStart < today) form.change(resumedDraft(values, today));
@@ -66,7 +65,7 @@ export function RequestForm({ start, blank, resumed, today, drafts }) {
     form.submit(async (body) => {
       if (!(await ensureConsent())) return;
       const request = await post.mutateAsync(body);
-      await drafts.discard();
+      await keepDraft(null);
       navigation.replace('RequestDetail', { requestId: request.id });
     });
   }

@@ -20,7 +20,12 @@ export function CloseRequest({ requestId }) {
 
   return (
     <>
-      <ActionButton variant="quietRed" icon="x-circle" title={t('requestDetail.close')} onPress={() => setAsking(true)} />
+      <ActionButton
+        variant="quietRed"
+        icon="x-circle"
+        title={t('requestDetail.close')}
+        onPress={() => setAsking(true)}
+      />
       <ConfirmSheet
         danger
         open={asking}
@@ -35,7 +40,13 @@ export function CloseRequest({ requestId }) {
       >
         <View role="radiogroup" aria-label={t('requestDetail.closeWhy')}>
           {CLIENT_CLOSE_REASONS.map((each) => (
-            <CheckRow key={each} role="radio" title={t(`closeReasons.${each}`)} value={each === reason} onChange={() => setReason(each)} />
+            <CheckRow
+              key={each}
+              role="radio"
+              title={t(`closeReasons.${each}`)}
+              value={each === reason}
+              onChange={() => setReason(each)}
+            />
           ))}
         </View>
       </ConfirmSheet>

@@ -59,14 +59,19 @@ export function CompareSheet({ open, offers, now, onAccept, onClose }) {
   const facts = {
     price: (offer) => <Fact variant="title" main={format.lira(offer.priceTRY)} detail={words.listed(offer)} />,
     rating: ({ expert }) => <RatingSummary average={expert.ratingAvg} count={expert.ratingCount} />,
-    time: ({ proposedAt }) => <Fact main={`${format.shortDate(proposedAt)}, ${format.time(proposedAt)}`} detail={format.weekday(proposedAt)} />,
+    time: ({ proposedAt }) => (
+      <Fact main={`${format.shortDate(proposedAt)}, ${format.time(proposedAt)}`} detail={format.weekday(proposedAt)} />
+    ),
     service: (offer) => <Fact main={words.service(offer)} detail={format.duration(offer.durationMin)} />,
     place: (offer) => <Fact main={t(`modes.${offer.mode}`)} detail={offer.mode === 'clinic' && offer.clinicAddress} />,
     refund: (offer) => <Fact detail={words.refund(offer)} />,
   };
   return (
     <Sheet open={open} title={t('requestDetail.comparison')} onClose={onClose}>
-      <ScrollView horizontal contentContainerStyle={[styles.table, { minWidth: textWidth(COLUMN_WIDTH * offers.length) }]}>
+      <ScrollView
+        horizontal
+        contentContainerStyle={[styles.table, { minWidth: textWidth(COLUMN_WIDTH * offers.length) }]}
+      >
         <Column gap="cards" grow>
           <Line offers={offers}>
             {({ expert }) => (
@@ -87,7 +92,12 @@ export function CompareSheet({ open, offers, now, onAccept, onClose }) {
           {onAccept ? (
             <Line offers={offers}>
               {(offer) => (
-                <ActionButton size="small" title={t('requestDetail.accept')} label={words.accept(offer)} onPress={() => onAccept(offer)} />
+                <ActionButton
+                  size="small"
+                  title={t('requestDetail.accept')}
+                  label={words.accept(offer)}
+                  onPress={() => onAccept(offer)}
+                />
               )}
             </Line>
           ) : null}

@@ -45,7 +45,12 @@ export function EndedOffers({ request }) {
           </Row>
         ))}
         {shown.length < ended.length ? (
-          <ActionButton variant="link" size="small" title={`${t('common.seeAll')} (${ended.length})`} onPress={() => setShowsAll(true)} />
+          <ActionButton
+            variant="link"
+            size="small"
+            title={`${t('common.seeAll')} (${ended.length})`}
+            onPress={() => setShowsAll(true)}
+          />
         ) : null}
       </Surface>
     </Section>

@@ -68,7 +68,10 @@ export function OfferCard({ offer, request, now, marks, comparison, onAccept }) 
   const why = offer.obstacle === 'expert_unavailable' ? '' : ` ${t('requestDetail.askNewTime')}`;
   return (
     <Surface grow selected={comparison?.chosen} role="article" aria-label={offer.expert.name}>
-      <Sender expert={offer.expert} onPress={() => navigation.navigate('ExpertProfile', { ...ids, offerId: offer.id })} />
+      <Sender
+        expert={offer.expert}
+        onPress={() => navigation.navigate('ExpertProfile', { ...ids, offerId: offer.id })}
+      />
       {marks.length ? (
         <Row wrap gap="xs">
           {marks.map((mark) => (
@@ -94,22 +97,36 @@ export function OfferCard({ offer, request, now, marks, comparison, onAccept }) 
         </Column>
       </Row>
       <Column gap="sm">
-        <IconLine strong icon="calendar" tone={offer.obstacle ? undefined : 'brand'} text={format.dateTime(offer.proposedAt)} />
+        <IconLine
+          strong
+          icon="calendar"
+          tone={offer.obstacle ? undefined : 'brand'}
+          text={format.dateTime(offer.proposedAt)}
+        />
         <IconLine icon={MODE_ICONS[offer.mode]} text={[t(`modes.${offer.mode}`), place].filter(Boolean).join(' · ')} />
         {offer.modeDiffers ? (
-          <IconLine icon="alert-triangle" tone="amber" text={t('requestDetail.modeDiffers', { mode: t(`modes.${request.mode}`) })} />
+          <IconLine
+            icon="alert-triangle"
+            tone="amber"
+            text={t('requestDetail.modeDiffers', { mode: t(`modes.${request.mode}`) })}
+          />
         ) : null}
         <IconLine icon="cash-refund" text={words.refund(offer)} />
         {earlier ? (
           <IconLine
             icon="history"
-            text={t('requestDetail.revisedFrom', { price: format.lira(earlier.priceTRY), time: format.dateTime(earlier.proposedAt) })}
+            text={t('requestDetail.revisedFrom', {
+              price: format.lira(earlier.priceTRY),
+              time: format.dateTime(earlier.proposedAt),
+            })}
           />
         ) : null}
       </Column>
       {offer.message ? <Txt style={[styles.message, { backgroundColor: colors.page }]}>{offer.message}</Txt> : null}
       {guide ? <PriceBar priceTRY={offer.priceTRY} guide={guide} city={request.city} /> : null}
-      {offer.obstacle ? <Notice tone="amber" title={t('requestDetail.unpayable')} text={errorText(offer.obstacle) + why} /> : null}
+      {offer.obstacle ? (
+        <Notice tone="amber" title={t('requestDetail.unpayable')} text={errorText(offer.obstacle) + why} />
+      ) : null}
       <Row wrap style={styles.actions}>
         <GlyphButton
           icon="message-circle"
@@ -119,10 +136,21 @@ export function OfferCard({ offer, request, now, marks, comparison, onAccept }) 
           onPress={() => navigation.navigate('Chat', ids)}
         />
         {comparison ? (
-          <Chip {...comparison} role="checkbox" icon={comparison.chosen ? 'check-square' : 'square'} title={t('requestDetail.compare')} />
+          <Chip
+            {...comparison}
+            role="checkbox"
+            icon={comparison.chosen ? 'check-square' : 'square'}
+            title={t('requestDetail.compare')}
+          />
         ) : null}
         {onAccept ? (
-          <ActionButton size="small" title={t('requestDetail.accept')} label={words.accept(offer)} onPress={onAccept} style={styles.accept} />
+          <ActionButton
+            size="small"
+            title={t('requestDetail.accept')}
+            label={words.accept(offer)}
+            onPress={onAccept}
+            style={styles.accept}
+          />
         ) : null}
       </Row>
     </Surface>

@@ -25,7 +25,9 @@ export function PriceBar({ priceTRY, guide, city }) {
         <View style={[styles.track, styles.whole, { backgroundColor: colors.hairline }]} />
         <View style={[styles.track, band]} />
         <View style={[styles.tick, { left: percent(at.median), backgroundColor: colors.inkSoft }]} />
-        <View style={[styles.dot, { left: percent(at.price), backgroundColor: colors.brand, borderColor: colors.card }]} />
+        <View
+          style={[styles.dot, { left: percent(at.price), backgroundColor: colors.brand, borderColor: colors.card }]}
+        />
       </View>
       <Txt variant="caption" tone="inkSoft">
         {t('requestDetail.guide.figures', { city, amount: guide.count, ...figures })}
@@ -39,5 +41,12 @@ const styles = StyleSheet.create({
   track: { position: 'absolute', height: 6, borderRadius: RADIUS.round },
   whole: { width: '100%' },
   tick: { position: 'absolute', width: 2, height: DOT - 2, marginLeft: -1 },
-  dot: { position: 'absolute', width: DOT + 2, height: DOT + 2, marginLeft: -DOT / 2 - 1, borderWidth: 2, borderRadius: RADIUS.round },
+  dot: {
+    position: 'absolute',
+    width: DOT + 2,
+    height: DOT + 2,
+    marginLeft: -DOT / 2 - 1,
+    borderWidth: 2,
+    borderRadius: RADIUS.round,
+  },
 });

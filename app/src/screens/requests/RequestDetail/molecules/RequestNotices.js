@@ -17,7 +17,10 @@ export function RequestNotices({ request, actions }) {
   });
 
   if (status === 'booked') {
-    const action = { title: t('requestDetail.seeVisit'), onPress: () => openScreen('AppointmentDetail', { appointmentId }) };
+    const action = {
+      title: t('requestDetail.seeVisit'),
+      onPress: () => openScreen('AppointmentDetail', { appointmentId }),
+    };
     return <Notice tone="green" {...words('booked')} action={appointmentId && action} />;
   }
   if (status !== 'open') {
@@ -31,7 +34,14 @@ export function RequestNotices({ request, actions }) {
   }
   if (pendingPayment) {
     const onPress = () => openScreen('Checkout', { requestId, offerId: pendingPayment.offerId });
-    return <Notice tone="amber" icon="credit-card" {...words('paying')} action={{ title: t('requestDetail.resumePayment'), onPress }} />;
+    return (
+      <Notice
+        tone="amber"
+        icon="credit-card"
+        {...words('paying')}
+        action={{ title: t('requestDetail.resumePayment'), onPress }}
+      />
+    );
   }
   if (!request.onlyExpertId || !actions.includes('openToAll')) return null;
   const action = {

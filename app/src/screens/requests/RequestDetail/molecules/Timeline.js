@@ -33,11 +33,17 @@ export function Timeline({ request }) {
           const stopped = name === 'closed' || name === 'expired';
           const fill = colors[stopped ? 'neutral' : 'green'];
           const last = index === steps.length - 1;
-          const detail = name === 'bookingAhead' ? t('requestDetail.openUntil', { day: lastDay }) : at && format.dateTime(at);
+          const detail =
+            name === 'bookingAhead' ? t('requestDetail.openUntil', { day: lastDay }) : at && format.dateTime(at);
           return (
             <Row key={name} role="listitem" gap="md" style={styles.step}>
               <Column center gap="xxs">
-                <View style={[styles.dot, ahead ? { borderColor: colors.outline } : { borderColor: fill, backgroundColor: fill }]}>
+                <View
+                  style={[
+                    styles.dot,
+                    ahead ? { borderColor: colors.outline } : { borderColor: fill, backgroundColor: fill },
+                  ]}
+                >
                   {ahead ? null : <Glyph name={stopped ? 'x' : 'check'} size={14} tone="onBrand" />}
                 </View>
                 {last ? null : <View style={[styles.line, { backgroundColor: colors.hairline }]} />}
@@ -63,7 +69,14 @@ export function Timeline({ request }) {
 const styles = StyleSheet.create({
   list: { gap: SPACE.xxs },
   step: { alignItems: 'stretch' },
-  dot: { width: 22, height: 22, borderWidth: 2, borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' },
+  dot: {
+    width: 22,
+    height: 22,
+    borderWidth: 2,
+    borderRadius: RADIUS.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   line: { width: 2, flexGrow: 1 },
   spaced: { paddingBottom: SPACE.md },
 });
