@@ -3,6 +3,7 @@ import { site } from './http/siteRoutes.js';
 import { accounts } from './accounts/index.js';
 import { appointments } from './appointments/index.js';
 import { checkout } from './checkout/index.js';
+import { experts } from './experts/index.js';
 import { medications } from './medications/index.js';
 import { notifications } from './notifications/index.js';
 import { offers } from './offers/index.js';
@@ -15,6 +16,7 @@ export const FEATURES = [
   housekeeping,
   accounts,
   notifications,
+  experts,
   requests,
   offers,
   checkout,
