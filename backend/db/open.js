@@ -51,10 +51,15 @@ async function serverConnection(settings) {
 
 /** PostgreSQL when DATABASE_URL is set, and otherwise the embedded database. One pool type serves both. */
 export async function openDatabase(settings, log, embeddedOptions) {
-  const { poolConfig, close, ...connection } = settings.databaseUrl
+  const {
+    Pool = pg.Pool,
+    poolConfig,
+    close,
+    ...connection
+  } = settings.databaseUrl
     ? await serverConnection(settings)
     : await (await import('./embedded.js')).embeddedConnection(settings, embeddedOptions);
-  const pool = new pg.Pool({ ...poolConfig, types, Client: PreparingClient });
+  const pool = new Pool({ ...poolConfig, types, Client: PreparingClient });
   pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
   // A connection that breaks while lent out fails its query too; unheard, the event would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));

@@ -99,11 +99,23 @@ export function record(shape) {
   });
 }
 
+const DEEPEST = 8;
+
+/** yup turns values into text to read them, which throws for one that is nested too deep or hides `toString`. */
+function isReadable(value, depth = 1) {
+  if (value === null || typeof value !== 'object') return true;
+  if (depth > DEEPEST || Object.hasOwn(value, 'toString')) return false;
+  return Object.values(value).every((inner) => isReadable(inner, depth + 1));
+}
+
 /**
  * Checks input against a schema. Returns { value } with only the schema's fields, cleaned, or { fields } with the
  * first error code of each field at fault. `context.now` is the caller's clock, for rules about dates.
  */
 export function check(schema, input, context) {
+  if (!isReadable(input, 0)) {
+    return { fields: { [Object.keys(input).find((key) => !isReadable(input[key])) ?? 'body']: 'invalid' } };
+  }
   try {
     return { value: schema.validateSync(input, { abortEarly: false, stripUnknown: true, context }) };
   } catch (error) {
