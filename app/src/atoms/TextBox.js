@@ -17,6 +17,7 @@ export function TextBox({
   onFocus,
   onBlur,
   rows,
+  maxHeight,
   style,
   ...input
 }) {
@@ -42,7 +43,11 @@ export function TextBox({
           onChangeText={onChange}
           onFocus={track(true, onFocus)}
           onBlur={track(false, onBlur)}
-          style={[styles.input, rows && [styles.long, { minHeight: rows * 22 + 2 * SPACE.md }], { color: colors.ink }]}
+          style={[
+            styles.input,
+            rows && [styles.long, { minHeight: rows * 22 + 2 * SPACE.md }],
+            { color: colors.ink, maxHeight },
+          ]}
         />
         {after}
       </FieldBox>

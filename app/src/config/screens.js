@@ -13,7 +13,7 @@ const SCREENS = {
   Appointments: screen(CLIENT, 'appointments', () => require('../screens/appointments/Appointments').AppointmentListScreen, { tab: 'calendar' }),
   Feed: screen(EXPERT, 'feed', () => require('../screens/jobs/Feed').FeedScreen, { tab: 'inbox' }),
   MyJobs: screen(EXPERT, 'jobs', () => require('../screens/jobs/MyJobs').MyJobsScreen, { tab: 'briefcase' }),
-  Messages: screen(BOTH, 'messages', () => require('../screens/chat/Messages').MessagesScreen, { tab: 'message-circle' }),
+  Messages: screen(BOTH, 'messages', () => require('../screens/chat/Messages').MessagesScreen, { tab: 'message-circle', useCount: () => require('../hooks/chat').useUnreadMessageCount() }),
   Medications: screen(CLIENT, 'medications', () => require('../screens/medications/Medications').MedicationsScreen, { tab: 'pill' }),
   MyProfile: screen(EXPERT, 'my-profile', () => require('../screens/profile/MyProfile').MyProfileScreen, { tab: 'user' }),
   NewRequest: screen(CLIENT, 'new-request/:category?', () => require('../screens/requests/NewRequest').NewRequestScreen),

@@ -5,6 +5,8 @@ import { online } from '../device/network';
 import { useStore } from '../utils/store';
 import { refetchKeys } from './queryClient';
 
+const EVERY_KEY = [];
+
 export const useOnline = () => useStore(online);
 
 export const useSocketReady = () => useStore(socketReady);
@@ -26,7 +28,7 @@ export function useLiveUpdates(features) {
       .map(([type, keysFor]) => onFrame(type, (data) => refetchKeys(queryClient, keysFor(data))));
     // Frames sent while there was no connection are gone, so everything is fetched again.
     stops.push(
-      onFrame('ready', () => queryClient.invalidateQueries()),
+      onFrame('ready', () => refetchKeys(queryClient, [EVERY_KEY])),
       keepSocketOpen(),
     );
     return () => stops.forEach((stop) => stop());

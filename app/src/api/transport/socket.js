@@ -1,9 +1,11 @@
+import { AppState } from 'react-native';
 import { API_ROOT, ON_WEB } from '../../config/environment';
 import { online } from '../../device/network';
 import { createStore } from '../../utils/store';
 import { usableToken } from './session';
 
 const SOCKET_URL = `${API_ROOT.replace(/^http/, 'ws')}/socket`;
+const PROTOCOL = 'yanimda';
 const TOKEN_REFUSED = 4401;
 const HEARTBEAT_MS = 20_000;
 const LONGEST_WAIT_MS = 30_000;
@@ -28,11 +30,12 @@ export function sendFrame(type, data) {
   return true;
 }
 
-// A browser cannot set a header on a socket, and a token must never be part of a URL.
+// A browser cannot set a header on a socket, and a token must never be part of a URL. Naming the protocol
+// makes the server refuse an expired token by a close code; a refused handshake would look like a dead network.
 const dial = (token) =>
   ON_WEB
-    ? new WebSocket(SOCKET_URL, ['yanimda', `bearer.${token}`])
-    : new WebSocket(SOCKET_URL, undefined, { headers: { Authorization: `Bearer ${token}` } });
+    ? new WebSocket(SOCKET_URL, [PROTOCOL, `bearer.${token}`])
+    : new WebSocket(SOCKET_URL, [PROTOCOL], { headers: { Authorization: `Bearer ${token}` } });
 
 /** Keeps one socket open, reconnecting with backoff, until the returned function is called. */
 export function keepSocketOpen() {
@@ -91,10 +94,20 @@ export function keepSocketOpen() {
     awaitSignOfLife();
   }
 
-  const stopWatching = online.subscribe(connect);
+  function startAfresh() {
+    failures = 0;
+    connect();
+  }
+
+  const stopWatching = online.subscribe(startAfresh);
+  // Somebody who returns to the app does not wait out a long backoff.
+  const waking = AppState.addEventListener('change', (state) => {
+    if (state === 'active' && !socketReady.get()) startAfresh();
+  });
   connect();
   return () => {
     stopWatching();
+    waking.remove();
     hangUp();
   };
 }

@@ -8,3 +8,4 @@ export * from './feed';
 export * from './offering';
 export * from './requests';
 export * from './requestDetail';
+export * from './chat';
