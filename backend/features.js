@@ -2,6 +2,7 @@ import { housekeeping } from './core/housekeeping.js';
 import { site } from './http/siteRoutes.js';
 import { accounts } from './accounts/index.js';
 import { appointments } from './appointments/index.js';
+import { chat } from './chat/index.js';
 import { checkout } from './checkout/index.js';
 import { experts } from './experts/index.js';
 import { medications } from './medications/index.js';
@@ -21,5 +22,6 @@ export const FEATURES = [
   offers,
   checkout,
   appointments,
+  chat,
   medications,
 ];
