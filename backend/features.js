@@ -9,6 +9,7 @@ import { medications } from './medications/index.js';
 import { notifications } from './notifications/index.js';
 import { offers } from './offers/index.js';
 import { requests } from './requests/index.js';
+import { staffPanel } from './staff/index.js';
 
 /** A feature is any of: routes, jobs, sweeps, frames, outgoingFrames, plugin, appConfig and webSources. */
 // prettier-ignore
@@ -18,6 +19,7 @@ export const FEATURES = [
   accounts,
   notifications,
   experts,
+  staffPanel,
   requests,
   offers,
   checkout,

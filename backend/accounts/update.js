@@ -27,7 +27,8 @@ export function updateAccount(ctx, userId, changes) {
     if (name === before.name) return;
     // Approval vouches for a name, so a new one needs approval again.
     await sql`update expert_profiles
-              set verification = 'pending', approved_categories = '{}', reject_reason = null, review_wanted_at = ${now}
+              set verification = 'pending', approved_categories = '{}', rejections = '{}', reject_reason = null,
+                review_wanted_at = ${now}
               where user_id = ${userId} and verification <> 'pending'`.execute(tx.db);
     emit(tx, [userId], 'profile.changed');
   });

@@ -1,0 +1,41 @@
+import { wallClock } from '#rules/time.js';
+import { html } from './markup.js';
+
+/** In Türkiye time, whatever the server's zone. */
+export const moment = (instant) => wallClock(instant).format('DD.MM.YYYY HH:mm');
+
+export const pill = (text, status) => html`<span class="pill ${status}">${text.statuses[status]}</span>`;
+
+export function problemText(text, { code, fields = {} }) {
+  const [field] = Object.keys(fields);
+  return text.problems[`${field}_${fields[field]}`] ?? text.problems[field ?? code] ?? text.problems.other;
+}
+
+export const problemNote = (text, problem) =>
+  problem && html`<p class="note rejected" id="problem" role="alert">${problemText(text, problem)}</p>`;
+
+/** Ties a field to the note about it. */
+export const blamed = (problem) => Boolean(problem) && html`aria-invalid="true" aria-describedby="problem" autofocus`;
+
+export function framed(text, user, { title, path, body }) {
+  const other = text.otherLanguage;
+  return html`<!doctype html>
+    <html lang="${text.language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="robots" content="noindex" />
+        <title>${title} · ${text.panel}</title>
+        <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="/staff/panel.css" />
+      </head>
+      <body>
+        <header>
+          <a class="brand" href="/staff">${text.panel}</a>
+          <a href="${path}?language=${other.code}" lang="${other.code}">${other.name}</a>
+          ${user && html`<form method="post" action="/staff/sign-out"><button class="quiet">${text.signOut}</button></form>`}
+        </header>
+        <main>${body}</main>
+      </body>
+    </html>`;
+}
