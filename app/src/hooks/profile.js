@@ -29,3 +29,6 @@ export const useUploadPortrait = () => useProfileChange(profile.uploadPortrait);
 export const useUploadCredential = () => useProfileChange(profile.uploadCredential);
 
 export const useRemoveCredential = () => useProfileChange(profile.removeCredential);
+
+// Staff decisions arrive as notifications.
+export const profileFeature = { frames: { 'notification.new': () => [profileKeys.own] } };

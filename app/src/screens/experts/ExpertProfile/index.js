@@ -1,5 +1,56 @@
-import { Page } from '../../../organisms/Page';
+function Details({ expert }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Surface gap="lg">
+        <ExpertIdentity expert={expert} large />
+        <Txt>{expert.bio}</Txt>
+        <Divider />
+        <ListRow icon="shield-check-outline" tone="green" title={t('experts.checked')} detail={t('experts.checkedHint')} />
+        <ListRow icon="map-pin" title={t('experts.cities')} detail={expert.cities.join(', ')} />
+        {expert.clinicAddress ? <ListRow icon="hospital-building" tone="violet" title={t('experts.clinic')} detail={expert.clinicAddress} /> : null}
+        <ListRow icon="cash-refund" tone="amber" title={t('experts.freeCancellation')}
+          detail={t('experts.later', { terms: t(`experts.refund.${expert.lateRefundPercent}`) })} />
+      </Surface>
+      <ListedPrices expert={expert} />
+      <Section title={t('experts.reviews')}>
+        <RatingSpread expert={expert} />
+      </Section>
+    </>
+  );
+}
 
-export function ExpertProfileScreen() {
-  return <Page />;
+function Review({ review }) {
+  const format = useFormat();
+  return (
+    <Surface gap="sm">
+      <Row spread wrap>
+        <Stars rating={review.rating} />
+        <Txt variant="caption" tone="inkSoft">{`${review.author} · ${format.date(review.createdAt)}`}</Txt>
+      </Row>
+      {review.text ? <Txt>{review.text}</Txt> : null}
+    </Surface>
+  );
+}
+
+/** With `requestId` and `offerId` among its params, it leads on to that offer's Checkout. */
+export function ExpertProfileScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { expertId, requestId, offerId } = route.params;
+  const isClient = useUser().role === 'client';
+  const expert = useExpert(expertId);
+  const reviews = useExpertReviews(expertId);
+  if (expert.error?.status === 404) return <Page><BlankSlate icon="user-x" title={t('errors.expert_unavailable')} /></Page>;
+  if (!hasUsableData(expert)) return <Page><QueryState query={expert} /></Page>;
+
+  const [category] = expert.data.categories;
+  const footer = requestId && offerId ? (
+    <OfferBar requestId={requestId} offerId={offerId} expertId={expertId} onAccept={() => navigation.navigate('Checkout', { requestId, offerId })} />
+  ) : (
+    <>
+      <ActionButton title={t('experts.request')} onPress={() => navigation.navigate('NewRequest', { category })} />
+      <Txt variant="caption" tone="inkSoft" center>{t('experts.requestHint')}</Txt>
+    </>
+  );
+  return <ListPage query={reviews} maxColumns={1} header={<Details expert={expert.data} />} renderItem={(review) => <Review review={review} />} footer={isClient ? footer : null} />;
 }

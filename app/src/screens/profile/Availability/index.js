@@ -1,5 +1,86 @@
-import { Page } from '../../../organisms/Page';
+const GAPS_MIN = [0, 15, 30, 45, 60, 90];
+const NOTICES_MIN = [0, 60, 180, 720, 1440, 2880];
 
-export function WorkingTimesScreen() {
-  return <Page />;
+function MinutesField({ choices, ...field }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const options = [...new Set([...choices, field.value])].sort((a, b) => a - b)
+    .map((value) => ({ value, label: value ? format.duration(value) : t('availability.none') }));
+  return <ChoiceChips {...field} options={options} />;
+}
+
+function TravelDistricts({ cities, value, onChange }) {
+  const { t } = useTranslation();
+  const within = (city) => (key) => key.startsWith(districtKey(city, ''));
+  return (
+    <Section title={t('availability.districts')} hint={t('availability.districtsHint')}>
+      <Surface gap="lg">
+        {cities.map((city) => (
+          <PickerField key={city} multiple icon="map-pin" label={city} placeholder={t('availability.allDistricts')}
+            options={districtsOf(city).map((label) => ({ label, value: districtKey(city, label) }))}
+            value={value.filter(within(city))}
+            onChange={(chosen) => onChange([...value.filter((key) => !within(city)(key)), ...chosen])} />
+        ))}
+      </Surface>
+    </Section>
+  );
+}
+
+function AvailabilityForm({ profile, navigation }) {
+  const { t } = useTranslation();
+  const save = useSaveAvailability();
+  const now = useNow(60_000);
+  const [saved] = useState(() => {
+    const all = availabilitySchema.cast(profile.availability ?? {});
+    return { ...all, blockedTimes: all.blockedTimes.filter((block) => millis(block.endsAt) > now) };
+  });
+  const form = useForm(availabilitySchema, saved);
+  const [leaving, setLeaving] = useState(null);
+  const done = useRef(false);
+  const travels = profile.categories.some((category) => requestModes(category).includes('home'));
+
+  useEffect(() => navigation.addListener('beforeRemove', (event) => {
+    if (done.current || JSON.stringify(form.values) === JSON.stringify(saved)) return;
+    event.preventDefault();
+    setLeaving(event.data.action);
+  }), [navigation, form.values, saved]);
+
+  function leave() {
+    done.current = true;
+    navigation.dispatch(leaving);
+  }
+
+  const submit = () =>
+    form.submit(async (body) => {
+      await save.mutateAsync(body);
+      done.current = true;
+      showToast(t('common.saved'));
+      openScreen('MyProfile');
+    });
+
+  const footer = (
+    <>
+      <Notice tone="red" text={form.failure} />
+      <ActionButton title={t('common.save')} busy={form.busy} onPress={submit} />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      <Txt tone="inkSoft">{t('availability.lead')}</Txt>
+      <WeeklyHours {...form.field('workingHours')} errorAt={(index, end) => form.errorOf(`workingHours[${index}].${end}`)} />
+      <ClosedSpans {...form.field('blockedTimes')} today={dayOf(now)} />
+      <Surface gap="lg">
+        <MinutesField {...form.field('gapMin')} choices={GAPS_MIN} label={t('availability.gap')} />
+        <MinutesField {...form.field('noticeMin')} choices={NOTICES_MIN} label={t('availability.notice')} />
+      </Surface>
+      {travels ? <TravelDistricts {...form.field('travelDistricts')} cities={profile.cities} /> : null}
+      <ConfirmSheet danger open={Boolean(leaving)} title={t('availability.leaveTitle')} confirmTitle={t('availability.leave')} onConfirm={leave} onClose={() => setLeaving(null)} />
+    </Page>
+  );
+}
+
+export function WorkingTimesScreen({ navigation }) {
+  const query = useOwnProfile();
+  if (hasUsableData(query)) return <AvailabilityForm profile={query.data} navigation={navigation} />;
+  return <Page><QueryState query={query} /></Page>;
 }

@@ -1,0 +1,23 @@
+/** The offer that the client came from, kept in view under the profile. */
+export function OfferBar({ requestId, offerId, expertId, onAccept }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const query = useRequest(requestId);
+  if (!query.data) return query.error ? <FailureNotice error={query.error} /> : <Spinner inline />;
+  const { offers, status } = query.data;
+  const offer = offers.find((each) => each.id === offerId && each.expert.id === expertId);
+  if (!offer) return <Notice tone="amber" text={t('errors.status_404')} />;
+  const hindrance = offer.status !== 'sent' ? `offer_${offer.status}` : status !== 'open' ? `request_${status}` : offer.obstacle;
+  return (
+    <>
+      <Row spread gap="md">
+        <Column gap="xxs" grow>
+          <Txt variant="strong">{serviceById(offer.service).name[format.language]}</Txt>
+          <Txt variant="caption" tone="inkSoft">{`${format.dateTime(offer.proposedAt)} · ${t(`modes.${offer.mode}`)}`}</Txt>
+        </Column>
+        <Txt variant="title">{format.lira(offer.priceTRY)}</Txt>
+      </Row>
+      {hindrance ? <Notice tone={offer.status === 'accepted' ? 'green' : 'amber'} text={errorText(hindrance)} /> : <ActionButton title={t('experts.accept')} onPress={onAccept} />}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+const NAMED_CITIES = 3;
+
+export function cityList(cities) {
+  const more = cities.length - NAMED_CITIES;
+  return cities.slice(0, NAMED_CITIES).join(', ') + (more > 0 ? ` +${more}` : '');
+}
+
+/** Who an expert is: portrait, name, professions, rating and marks. `large` heads a page. */
+export function ExpertIdentity({ expert, large }) {
+  const { t } = useTranslation();
+  return (
+    <Row top gap={large ? 'lg' : 'md'}>
+      <Portrait name={expert.name} photo={expert.photoUrl} size={large ? 80 : 56} />
+      <Column gap="xs" grow>
+        <Txt variant={large ? 'title' : 'heading'} level={large ? 2 : undefined}>{expert.name}</Txt>
+        <Txt variant={large ? 'body' : 'caption'} tone="inkSoft">{expert.categories.map((id) => t(`categories.${id}`)).join(' · ')}</Txt>
+        <Row wrap>
+          {expert.verified ? <StatusPill tone="green" icon="check-decagram" text={t('common.verified')} /> : null}
+          {expert.sample ? <StatusPill text={t('experts.sample')} /> : null}
+          {expert.ratingCount ? <RatingSummary average={expert.ratingAvg} count={expert.ratingCount} /> : null}
+        </Row>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,59 @@
+const workSchema = record(Object.fromEntries(Object.entries(expertProfileSchema.fields).filter(([name]) => name !== 'bio')));
+
+function RefundTerms({ value, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Section level={3} title={t('application.work.refund')} hint={t('application.work.refundHint')}>
+      <Surface flush role="radiogroup" aria-label={t('application.work.refund')}>
+        {[...LATE_REFUND_PERCENTS].sort((a, b) => b - a).map((percent) => (
+          <CheckRow key={percent} role="radio" title={t(`experts.refund.${percent}`)} value={value === percent} onChange={() => onChange(percent)} />
+        ))}
+      </Surface>
+    </Section>
+  );
+}
+
+export function WorkStep({ profile, draft, frame, onDone }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const save = useSaveProfile();
+  const first = !profile.categories.length;
+  const form = useDraftedForm(workSchema, { ...workOf(profile), ...(first && { cities: [user.city] }) }, draft);
+  const { categories, basePrices } = form.values;
+  const options = CATEGORY_IDS.map((value) => ({ value, label: t(`categories.${value}`), icon: CATEGORY_LOOKS[value].icon }));
+  const added = categories.some((category) => !profile.categories.includes(category));
+
+  const chooseCategories = (next) =>
+    form.change({ categories: next, basePrices: basePrices.filter((row) => next.includes(serviceById(row.service).category)) });
+
+  const submit = () =>
+    form.submit(async (work) => {
+      await save.mutateAsync({ ...work, bio: profile.bio || draft.values.bio });
+      form.dropDraft();
+      if (first) draft.drop(['name', 'bio']);
+      onDone();
+    });
+
+  return (
+    <StepPage name="work" frame={frame} failure={form.failure} busy={form.busy} onSubmit={submit}>
+      <RestoredNotice form={form} profile={profile} />
+      <Surface gap="lg">
+        <ChoiceChips {...form.field('categories')} multiple label={t('application.work.categories')} options={options} onChange={chooseCategories} />
+        {added && profile.verification === 'approved' ? <Notice text={t('application.work.added')} /> : null}
+        <PickerField {...form.field('cities')} multiple icon="map-pin" label={t('application.work.cities')} options={PROVINCES} />
+      </Surface>
+      {categories.length ? (
+        <Section level={3} title={t('experts.prices')} hint={t('application.work.pricesHint')}>
+          {!basePrices.length && form.errorOf('basePrices') ? <Notice tone="red" text={t('application.work.noPrices')} /> : null}
+          {categories.map((category) => <PriceEditor key={category} category={category} form={form} />)}
+        </Section>
+      ) : null}
+      <RefundTerms {...form.field('lateRefundPercent')} />
+      <Surface gap="lg">
+        <TextBox {...form.field('clinicAddress')} optional rows={2} label={t('experts.clinic')} hint={t('application.work.clinicHint')} />
+        <TextBox {...form.field('iban')} optional icon="bank-outline" label="IBAN" placeholder="TR00 0000 0000 0000 0000 0000 00"
+          hint={t('application.work.ibanHint')} autoCapitalize="characters" autoCorrect={false} />
+      </Surface>
+    </StepPage>
+  );
+}
