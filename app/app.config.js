@@ -7,5 +7,11 @@ module.exports = {
   ios: { bundleIdentifier: 'app.yanimda', supportsTablet: true },
   android: { package: 'app.yanimda', allowBackup: false, permissions: ['android.permission.SCHEDULE_EXACT_ALARM'] },
   web: { bundler: 'metro', output: 'single', lang: 'tr' },
-  plugins: ['expo-font', 'expo-localization', 'expo-secure-store', '@react-native-community/datetimepicker'],
+  plugins: [
+    ['expo-image-picker', { photosPermission: 'Profil fotoğrafınızı ve belgelerinizi seçebilmeniz için.' }],
+    'expo-font',
+    'expo-localization',
+    'expo-secure-store',
+    '@react-native-community/datetimepicker',
+  ],
 };

@@ -5,5 +5,3 @@ export const fetchExperts = (filters, cursor) => api.get('/experts', { ...filter
 export const fetchExpert = (id) => api.get(`/experts/${encodeURIComponent(id)}`);
 
 export const fetchExpertReviews = (id, cursor) => api.get(`/experts/${encodeURIComponent(id)}/reviews`, { cursor });
-
-export const fetchNearbyCities = (filters) => api.get('/reach', filters).then((reach) => reach.nearby ?? []);

@@ -6,6 +6,7 @@ export const FEATURES = [
   // One line each, so that additions merge.
   require('../hooks/notifications').notificationsFeature,
   require('../hooks/chatFeature').chatFeature,
+  require('../hooks/profile').profileFeature,
   require('../hooks/appointments').appointmentsFeature,
   require('../hooks/requests').requestsFeature,
   require('../screens/medications/ReminderCompanion').medicationsFeature,

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { ON_WEB } from '../config/environment';
 
-const DOCUMENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/webp'];
+const DOCUMENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/webp', 'image/heic'];
 
 // "Compatible" makes an iPhone hand over a JPEG in place of its HEIC original.
 const PICTURE = { mediaTypes: 'images', quality: 0.85, preferredAssetRepresentationMode: 'compatible' };

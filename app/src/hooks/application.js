@@ -40,5 +40,5 @@ export function useChosenUpload(upload, fields) {
     },
     onSettled: () => setProgress(null),
   });
-  return { start: mutate, progress, error };
+  return { start: mutate, progress, error: error?.fields?.file ? { code: error.fields.file } : error };
 }

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { fetchExpert, fetchExpertReviews, fetchExperts, fetchNearbyCities } from '../api/experts';
+import { fetchExpert, fetchExpertReviews, fetchExperts } from '../api/experts';
 import { pagedQuery } from './queryClient';
 
 export const useListedExperts = (filters) =>
@@ -9,6 +9,3 @@ export const useExpert = (id) => useQuery({ queryKey: ['experts', id], queryFn: 
 
 export const useExpertReviews = (id) =>
   useInfiniteQuery(pagedQuery(['experts', id, 'reviews'], (cursor) => fetchExpertReviews(id, cursor)));
-
-export const useNearbyCities = (filters) =>
-  useQuery({ queryKey: ['experts', 'nearby', filters], queryFn: () => fetchNearbyCities(filters) });

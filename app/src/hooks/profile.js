@@ -30,5 +30,4 @@ export const useUploadCredential = () => useProfileChange(profile.uploadCredenti
 
 export const useRemoveCredential = () => useProfileChange(profile.removeCredential);
 
-// Staff decisions arrive as notifications.
-export const profileFeature = { frames: { 'notification.new': () => [profileKeys.own] } };
+export const profileFeature = { frames: { 'profile.changed': () => [profileKeys.own] } };

@@ -11,7 +11,7 @@ export function FieldButton({ label, text, placeholder, icon, error, disabled, o
   const { t } = useTranslation();
   const shown = text || placeholder || t('common.choose');
   return (
-    <Field {...field} label={label} error={error}>
+    <Field {...field} label={!field.hideLabel && label} error={error}>
       <Tappable
         label={`${label}: ${shown}`}
         disabled={disabled}

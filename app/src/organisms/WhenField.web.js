@@ -12,7 +12,7 @@ export function WhenField({ mode, value, onChange, onBlur, min, max, disabled, p
   // The browser orders day and month by its own language, so the date is also spelled out.
   const hint = field.hint ?? (isCalendarDay(value) ? format.fullDate(value) : undefined);
   return (
-    <Field {...field} hint={hint} noteId={noteId}>
+    <Field {...field} label={!field.hideLabel && field.label} hint={hint} noteId={noteId}>
       <FieldBox focused={focused} error={field.error}>
         <input
           type={mode}

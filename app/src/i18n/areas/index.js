@@ -1,6 +1,8 @@
 // The areas that load with the signed-in app, one line each.
 export * from './account';
 export * from './screens';
+export * from './experts';
+export * from './profile';
 export * from './medications';
 export * from './reminders';
 export * from './visit';

@@ -1,3 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../atoms/ActionButton';
+import { Divider } from '../../../atoms/Divider';
+import { Row } from '../../../atoms/Flex';
+import { Surface } from '../../../atoms/Surface';
+import { Txt } from '../../../atoms/Txt';
+import { useUser } from '../../../hooks/account';
+import { useExpert, useExpertReviews } from '../../../hooks/experts';
+import { useFormat } from '../../../i18n/format';
+import { BlankSlate } from '../../../molecules/BlankSlate';
+import { ListRow } from '../../../molecules/ListRow';
+import { hasUsableData, QueryState } from '../../../molecules/QueryState';
+import { Section } from '../../../molecules/Section';
+import { Stars } from '../../../molecules/Stars';
+import { ListPage } from '../../../organisms/ListPage';
+import { Page } from '../../../organisms/Page';
+import { ExpertIdentity } from '../molecules/ExpertIdentity';
+import { ListedPrices } from './molecules/ListedPrices';
+import { OfferBar } from './molecules/OfferBar';
+import { RatingSpread } from './molecules/RatingSpread';
+
 function Details({ expert }) {
   const { t } = useTranslation();
   return (
@@ -6,11 +27,22 @@ function Details({ expert }) {
         <ExpertIdentity expert={expert} large />
         <Txt>{expert.bio}</Txt>
         <Divider />
-        <ListRow icon="shield-check-outline" tone="green" title={t('experts.checked')} detail={t('experts.checkedHint')} />
+        <ListRow
+          icon="shield-check-outline"
+          tone="green"
+          title={t('experts.checked')}
+          detail={t('experts.checkedHint')}
+        />
         <ListRow icon="map-pin" title={t('experts.cities')} detail={expert.cities.join(', ')} />
-        {expert.clinicAddress ? <ListRow icon="hospital-building" tone="violet" title={t('experts.clinic')} detail={expert.clinicAddress} /> : null}
-        <ListRow icon="cash-refund" tone="amber" title={t('experts.freeCancellation')}
-          detail={t('experts.later', { terms: t(`experts.refund.${expert.lateRefundPercent}`) })} />
+        {expert.clinicAddress ? (
+          <ListRow icon="hospital-building" tone="violet" title={t('experts.clinic')} detail={expert.clinicAddress} />
+        ) : null}
+        <ListRow
+          icon="cash-refund"
+          tone="amber"
+          title={t('experts.freeCancellation')}
+          detail={t('experts.later', { terms: t(`experts.refund.${expert.lateRefundPercent}`) })}
+        />
       </Surface>
       <ListedPrices expert={expert} />
       <Section title={t('experts.reviews')}>
@@ -40,17 +72,43 @@ export function ExpertProfileScreen({ route, navigation }) {
   const isClient = useUser().role === 'client';
   const expert = useExpert(expertId);
   const reviews = useExpertReviews(expertId);
-  if (expert.error?.status === 404) return <Page><BlankSlate icon="user-x" title={t('errors.expert_unavailable')} /></Page>;
-  if (!hasUsableData(expert)) return <Page><QueryState query={expert} /></Page>;
+  if (expert.error?.status === 404)
+    return (
+      <Page>
+        <BlankSlate icon="user-x" title={t('errors.expert_unavailable')} />
+      </Page>
+    );
+  if (!hasUsableData(expert))
+    return (
+      <Page>
+        <QueryState query={expert} />
+      </Page>
+    );
 
   const [category] = expert.data.categories;
-  const footer = requestId && offerId ? (
-    <OfferBar requestId={requestId} offerId={offerId} expertId={expertId} onAccept={() => navigation.navigate('Checkout', { requestId, offerId })} />
-  ) : (
-    <>
-      <ActionButton title={t('experts.request')} onPress={() => navigation.navigate('NewRequest', { category })} />
-      <Txt variant="caption" tone="inkSoft" center>{t('experts.requestHint')}</Txt>
-    </>
+  const footer =
+    requestId && offerId ? (
+      <OfferBar
+        requestId={requestId}
+        offerId={offerId}
+        expertId={expertId}
+        onAccept={() => navigation.navigate('Checkout', { requestId, offerId })}
+      />
+    ) : (
+      <>
+        <ActionButton title={t('experts.request')} onPress={() => navigation.navigate('NewRequest', { category })} />
+        <Txt variant="caption" tone="inkSoft" center>
+          {t('experts.requestHint')}
+        </Txt>
+      </>
+    );
+  return (
+    <ListPage
+      query={reviews}
+      maxColumns={1}
+      header={<Details expert={expert.data} />}
+      renderItem={(review) => <Review review={review} />}
+      footer={isClient ? footer : null}
+    />
   );
-  return <ListPage query={reviews} maxColumns={1} header={<Details expert={expert.data} />} renderItem={(review) => <Review review={review} />} footer={isClient ? footer : null} />;
 }

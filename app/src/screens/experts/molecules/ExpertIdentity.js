@@ -1,3 +1,10 @@
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '../../../atoms/Flex';
+import { Portrait } from '../../../atoms/Portrait';
+import { StatusPill } from '../../../atoms/StatusPill';
+import { Txt } from '../../../atoms/Txt';
+import { RatingSummary } from '../../../molecules/Stars';
+
 const NAMED_CITIES = 3;
 
 export function cityList(cities) {
@@ -12,8 +19,12 @@ export function ExpertIdentity({ expert, large }) {
     <Row top gap={large ? 'lg' : 'md'}>
       <Portrait name={expert.name} photo={expert.photoUrl} size={large ? 80 : 56} />
       <Column gap="xs" grow>
-        <Txt variant={large ? 'title' : 'heading'} level={large ? 2 : undefined}>{expert.name}</Txt>
-        <Txt variant={large ? 'body' : 'caption'} tone="inkSoft">{expert.categories.map((id) => t(`categories.${id}`)).join(' · ')}</Txt>
+        <Txt variant={large ? 'title' : 'heading'} level={large ? 2 : undefined}>
+          {expert.name}
+        </Txt>
+        <Txt variant={large ? 'body' : 'caption'} tone="inkSoft">
+          {expert.categories.map((id) => t(`categories.${id}`)).join(' · ')}
+        </Txt>
         <Row wrap>
           {expert.verified ? <StatusPill tone="green" icon="check-decagram" text={t('common.verified')} /> : null}
           {expert.sample ? <StatusPill text={t('experts.sample')} /> : null}

@@ -1,10 +1,36 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestModes } from '#rules/categories.js';
+import { districtsOf } from '#rules/places.js';
+import { availabilitySchema, districtKey } from '#rules/schemas/expert.js';
+import { dayOf, millis } from '#rules/time.js';
+import { ActionButton } from '../../../atoms/ActionButton';
+import { Surface } from '../../../atoms/Surface';
+import { Txt } from '../../../atoms/Txt';
+import { useForm } from '../../../hooks/form';
+import { useOwnProfile, useSaveAvailability } from '../../../hooks/profile';
+import { useFormat } from '../../../i18n/format';
+import { ChoiceChips } from '../../../molecules/ChoiceChips';
+import { Notice } from '../../../molecules/Notice';
+import { hasUsableData, QueryState } from '../../../molecules/QueryState';
+import { Section } from '../../../molecules/Section';
+import { openScreen } from '../../../navigation/routes';
+import { ConfirmSheet } from '../../../organisms/ConfirmSheet';
+import { Page } from '../../../organisms/Page';
+import { PickerField } from '../../../organisms/PickerSheet';
+import { showToast } from '../../../utils/toast';
+import { useNow } from '../../../utils/useNow';
+import { ClosedSpans } from './molecules/ClosedSpans';
+import { WeeklyHours } from './molecules/WeeklyHours';
+
 const GAPS_MIN = [0, 15, 30, 45, 60, 90];
 const NOTICES_MIN = [0, 60, 180, 720, 1440, 2880];
 
 function MinutesField({ choices, ...field }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const options = [...new Set([...choices, field.value])].sort((a, b) => a - b)
+  const options = [...new Set([...choices, field.value])]
+    .sort((a, b) => a - b)
     .map((value) => ({ value, label: value ? format.duration(value) : t('availability.none') }));
   return <ChoiceChips {...field} options={options} />;
 }
@@ -16,10 +42,16 @@ function TravelDistricts({ cities, value, onChange }) {
     <Section title={t('availability.districts')} hint={t('availability.districtsHint')}>
       <Surface gap="lg">
         {cities.map((city) => (
-          <PickerField key={city} multiple icon="map-pin" label={city} placeholder={t('availability.allDistricts')}
+          <PickerField
+            key={city}
+            multiple
+            icon="map-pin"
+            label={city}
+            placeholder={t('availability.allDistricts')}
             options={districtsOf(city).map((label) => ({ label, value: districtKey(city, label) }))}
             value={value.filter(within(city))}
-            onChange={(chosen) => onChange([...value.filter((key) => !within(city)(key)), ...chosen])} />
+            onChange={(chosen) => onChange([...value.filter((key) => !within(city)(key)), ...chosen])}
+          />
         ))}
       </Surface>
     </Section>
@@ -39,11 +71,15 @@ function AvailabilityForm({ profile, navigation }) {
   const done = useRef(false);
   const travels = profile.categories.some((category) => requestModes(category).includes('home'));
 
-  useEffect(() => navigation.addListener('beforeRemove', (event) => {
-    if (done.current || JSON.stringify(form.values) === JSON.stringify(saved)) return;
-    event.preventDefault();
-    setLeaving(event.data.action);
-  }), [navigation, form.values, saved]);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (done.current || JSON.stringify(form.values) === JSON.stringify(saved)) return;
+        event.preventDefault();
+        setLeaving(event.data.action);
+      }),
+    [navigation, form.values, saved],
+  );
 
   function leave() {
     done.current = true;
@@ -67,14 +103,24 @@ function AvailabilityForm({ profile, navigation }) {
   return (
     <Page footer={footer}>
       <Txt tone="inkSoft">{t('availability.lead')}</Txt>
-      <WeeklyHours {...form.field('workingHours')} errorAt={(index, end) => form.errorOf(`workingHours[${index}].${end}`)} />
+      <WeeklyHours
+        {...form.field('workingHours')}
+        errorAt={(index, end) => form.errorOf(`workingHours[${index}].${end}`)}
+      />
       <ClosedSpans {...form.field('blockedTimes')} today={dayOf(now)} />
       <Surface gap="lg">
         <MinutesField {...form.field('gapMin')} choices={GAPS_MIN} label={t('availability.gap')} />
         <MinutesField {...form.field('noticeMin')} choices={NOTICES_MIN} label={t('availability.notice')} />
       </Surface>
       {travels ? <TravelDistricts {...form.field('travelDistricts')} cities={profile.cities} /> : null}
-      <ConfirmSheet danger open={Boolean(leaving)} title={t('availability.leaveTitle')} confirmTitle={t('availability.leave')} onConfirm={leave} onClose={() => setLeaving(null)} />
+      <ConfirmSheet
+        danger
+        open={Boolean(leaving)}
+        title={t('availability.leaveTitle')}
+        confirmTitle={t('availability.leave')}
+        onConfirm={leave}
+        onClose={() => setLeaving(null)}
+      />
     </Page>
   );
 }
@@ -82,5 +128,9 @@ function AvailabilityForm({ profile, navigation }) {
 export function WorkingTimesScreen({ navigation }) {
   const query = useOwnProfile();
   if (hasUsableData(query)) return <AvailabilityForm profile={query.data} navigation={navigation} />;
-  return <Page><QueryState query={query} /></Page>;
+  return (
+    <Page>
+      <QueryState query={query} />
+    </Page>
+  );
 }

@@ -1,3 +1,21 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { applicationStage } from '#rules/application.js';
+import { ActionButton } from '../../../atoms/ActionButton';
+import { Spinner } from '../../../atoms/Spinner';
+import { useApplicationDraft } from '../../../hooks/application';
+import { useOwnProfile } from '../../../hooks/profile';
+import { hasUsableData, QueryState } from '../../../molecules/QueryState';
+import { StepDots } from '../../../molecules/StepDots';
+import { openScreen } from '../../../navigation/routes';
+import { useScreenTitle } from '../../../navigation/useScreenTitle';
+import { Page } from '../../../organisms/Page';
+import { showToast } from '../../../utils/toast';
+import { ApplicationStatus } from '../molecules/ApplicationStatus';
+import { AboutStep } from './molecules/AboutStep';
+import { DocumentsStep } from './molecules/DocumentsStep';
+import { WorkStep } from './molecules/WorkStep';
+
 const STEPS = { about: AboutStep, work: WorkStep, documents: DocumentsStep };
 const ORDER = Object.keys(STEPS);
 
@@ -49,7 +67,8 @@ export function ExpertOnboardingScreen({ route }) {
   const query = useOwnProfile();
   const draft = useApplicationDraft();
   const part = route.params?.part;
-  if (!hasUsableData(query) || !draft.values) return <Page>{query.data ? <Spinner /> : <QueryState query={query} />}</Page>;
+  if (!hasUsableData(query) || !draft.values)
+    return <Page>{query.data ? <Spinner /> : <QueryState query={query} />}</Page>;
   const Flow = ORDER.includes(part) && query.data.categories.length ? SinglePart : Walkthrough;
   return <Flow part={part} profile={query.data} draft={draft} />;
 }

@@ -1,3 +1,17 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { applicationStage } from '#rules/application.js';
+import { ActionButton } from '../../../atoms/ActionButton';
+import { Divider } from '../../../atoms/Divider';
+import { Surface } from '../../../atoms/Surface';
+import { useOwnProfile } from '../../../hooks/profile';
+import { ListRow } from '../../../molecules/ListRow';
+import { Notice } from '../../../molecules/Notice';
+import { QueryState } from '../../../molecules/QueryState';
+import { Page } from '../../../organisms/Page';
+import { cityList, ExpertIdentity } from '../../experts/molecules/ExpertIdentity';
+import { ApplicationStatus } from '../molecules/ApplicationStatus';
+
 function LinkRows({ rows }) {
   return (
     <Surface flush>
@@ -19,26 +33,58 @@ function OwnProfile({ profile, navigation }) {
   if (stage === 'unstarted') return <ApplicationStatus profile={profile} onResume={resume} />;
 
   const settled = stage === 'approved' && profile.categories.every((id) => profile.approvedCategories.includes(id));
-  const part = (name, icon, tone, detail) => ({ icon, tone, detail, title: t(`application.parts.${name}`), onPress: edit(name) });
-  const opens = (name, icon, tone) => ({ icon, tone, title: t(`screens.${name}`), detail: t(`ownProfile.${name}`), onPress: () => navigation.navigate(name) });
+  const part = (name, icon, tone, detail) => ({
+    icon,
+    tone,
+    detail,
+    title: t(`application.parts.${name}`),
+    onPress: edit(name),
+  });
+  const opens = (name, icon, tone) => ({
+    icon,
+    tone,
+    title: t(`screens.${name}`),
+    detail: t(`ownProfile.${name}`),
+    onPress: () => navigation.navigate(name),
+  });
   return (
     <>
       <Surface gap="lg">
         <ExpertIdentity expert={profile} large />
         {stage === 'approved' ? (
-          <ActionButton variant="outline" size="small" icon="eye" title={t('ownProfile.preview')} onPress={() => navigation.navigate('ExpertProfile', { expertId: profile.id })} />
+          <ActionButton
+            variant="outline"
+            size="small"
+            icon="eye"
+            title={t('ownProfile.preview')}
+            onPress={() => navigation.navigate('ExpertProfile', { expertId: profile.id })}
+          />
         ) : null}
       </Surface>
       {settled ? null : <ApplicationStatus profile={profile} onResume={resume} />}
       {stage === 'approved' && !profile.iban ? (
-        <Notice tone="amber" icon="bank-outline" text={t('ownProfile.noIban')} action={{ title: t('ownProfile.addIban'), variant: 'outline', onPress: edit('work') }} />
+        <Notice
+          tone="amber"
+          icon="bank-outline"
+          text={t('ownProfile.noIban')}
+          action={{ title: t('ownProfile.addIban'), variant: 'outline', onPress: edit('work') }}
+        />
       ) : null}
-      <LinkRows rows={[
-        part('about', 'user', 'brand', t(profile.photoUrl ? 'ownProfile.about' : 'ownProfile.noPhoto')),
-        part('work', 'tag', 'green', `${t('ownProfile.services', { count: profile.basePrices.length })} · ${cityList(profile.cities)}`),
-        part('documents', 'file-text', 'violet', t('ownProfile.documents', { count: profile.documents.length })),
-      ]} />
-      <LinkRows rows={[opens('Availability', 'calendar-clock-outline', 'amber'), opens('Earnings', 'wallet-outline', 'green')]} />
+      <LinkRows
+        rows={[
+          part('about', 'user', 'brand', t(profile.photoUrl ? 'ownProfile.about' : 'ownProfile.noPhoto')),
+          part(
+            'work',
+            'tag',
+            'green',
+            `${t('ownProfile.services', { count: profile.basePrices.length })} · ${cityList(profile.cities)}`,
+          ),
+          part('documents', 'file-text', 'violet', t('ownProfile.documents', { count: profile.documents.length })),
+        ]}
+      />
+      <LinkRows
+        rows={[opens('Availability', 'calendar-clock-outline', 'amber'), opens('Earnings', 'wallet-outline', 'green')]}
+      />
     </>
   );
 }
@@ -46,7 +92,9 @@ function OwnProfile({ profile, navigation }) {
 export function MyProfileScreen({ navigation }) {
   return (
     <Page>
-      <QueryState query={useOwnProfile()}>{(profile) => <OwnProfile profile={profile} navigation={navigation} />}</QueryState>
+      <QueryState query={useOwnProfile()}>
+        {(profile) => <OwnProfile profile={profile} navigation={navigation} />}
+      </QueryState>
     </Page>
   );
 }

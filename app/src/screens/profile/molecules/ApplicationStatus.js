@@ -1,3 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { applicationStage, documentSlots } from '#rules/application.js';
+import { ActionButton } from '../../../atoms/ActionButton';
+import { Divider } from '../../../atoms/Divider';
+import { Column } from '../../../atoms/Flex';
+import { GlyphTile } from '../../../atoms/GlyphTile';
+import { Surface } from '../../../atoms/Surface';
+import { Txt } from '../../../atoms/Txt';
+import { Notice } from '../../../molecules/Notice';
+import { SPACE } from '../../../theme';
+import { SlotRow } from './SlotRow';
+
 const LOOKS = {
   unstarted: { icon: 'clipboard', tone: 'brand', resumes: true },
   needs_documents: { icon: 'upload-cloud', tone: 'brand', resumes: true },
@@ -18,14 +31,24 @@ export function ApplicationStatus({ profile, onResume }) {
     <Surface gap="lg">
       <Column gap="sm" center role="status" style={styles.head}>
         <GlyphTile icon={icon} tone={tone} size={64} />
-        <Txt variant="title" level={2} center>{t(`application.stages.${stage}.title`)}</Txt>
-        <Txt tone="inkSoft" center>{t(`application.stages.${stage}.text`)}</Txt>
+        <Txt variant="title" level={2} center>
+          {t(`application.stages.${stage}.title`)}
+        </Txt>
+        <Txt tone="inkSoft" center>
+          {t(`application.stages.${stage}.text`)}
+        </Txt>
       </Column>
       {stage === 'rejected' ? <Notice tone="red" text={profile.rejectReason} /> : null}
       {slots.length ? <Divider /> : null}
-      {slots.map((slot) => <SlotRow key={slot.key} slot={slot} />)}
+      {slots.map((slot) => (
+        <SlotRow key={slot.key} slot={slot} />
+      ))}
       {lacking ? (
-        <ActionButton variant={resumes ? 'solid' : 'outline'} title={t(stage === 'unstarted' ? 'application.resume' : 'application.completeDocuments')} onPress={onResume} />
+        <ActionButton
+          variant={resumes ? 'solid' : 'outline'}
+          title={t(stage === 'unstarted' ? 'application.resume' : 'application.completeDocuments')}
+          onPress={onResume}
+        />
       ) : null}
     </Surface>
   );

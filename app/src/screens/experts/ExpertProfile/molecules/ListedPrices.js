@@ -1,3 +1,13 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { servicesOf } from '#rules/services.js';
+import { Divider } from '../../../../atoms/Divider';
+import { Surface } from '../../../../atoms/Surface';
+import { Txt } from '../../../../atoms/Txt';
+import { useFormat } from '../../../../i18n/format';
+import { ListRow } from '../../../../molecules/ListRow';
+import { Section } from '../../../../molecules/Section';
+
 /** The prices of the categories in which the expert is approved, in the catalogue's order. */
 export function ListedPrices({ expert }) {
   const { t } = useTranslation();
@@ -12,8 +22,11 @@ export function ListedPrices({ expert }) {
         {services.map((service, index) => (
           <Fragment key={service.id}>
             {index ? <Divider /> : null}
-            <ListRow title={service.name[format.language]} detail={profession(service) + format.duration(service.durationMin)}
-              after={<Txt variant="heading">{format.lira(priceOf.get(service.id))}</Txt>} />
+            <ListRow
+              title={service.name[format.language]}
+              detail={profession(service) + format.duration(service.durationMin)}
+              after={<Txt variant="heading">{format.lira(priceOf.get(service.id))}</Txt>}
+            />
           </Fragment>
         ))}
       </Surface>

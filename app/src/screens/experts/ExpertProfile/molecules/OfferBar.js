@@ -1,3 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { serviceById } from '#rules/services.js';
+import { ActionButton } from '../../../../atoms/ActionButton';
+import { Column, Row } from '../../../../atoms/Flex';
+import { Spinner } from '../../../../atoms/Spinner';
+import { Txt } from '../../../../atoms/Txt';
+import { useRequest } from '../../../../hooks/requests';
+import { errorText } from '../../../../i18n';
+import { useFormat } from '../../../../i18n/format';
+import { FailureNotice, Notice } from '../../../../molecules/Notice';
+
 /** The offer that the client came from, kept in view under the profile. */
 export function OfferBar({ requestId, offerId, expertId, onAccept }) {
   const { t } = useTranslation();
@@ -7,17 +18,25 @@ export function OfferBar({ requestId, offerId, expertId, onAccept }) {
   const { offers, status } = query.data;
   const offer = offers.find((each) => each.id === offerId && each.expert.id === expertId);
   if (!offer) return <Notice tone="amber" text={t('errors.status_404')} />;
-  const hindrance = offer.status !== 'sent' ? `offer_${offer.status}` : status !== 'open' ? `request_${status}` : offer.obstacle;
+  const hindrance =
+    offer.status !== 'sent' ? `offer_${offer.status}` : status !== 'open' ? `request_${status}` : offer.obstacle;
   return (
     <>
       <Row spread gap="md">
         <Column gap="xxs" grow>
           <Txt variant="strong">{serviceById(offer.service).name[format.language]}</Txt>
-          <Txt variant="caption" tone="inkSoft">{`${format.dateTime(offer.proposedAt)} · ${t(`modes.${offer.mode}`)}`}</Txt>
+          <Txt
+            variant="caption"
+            tone="inkSoft"
+          >{`${format.dateTime(offer.proposedAt)} · ${t(`modes.${offer.mode}`)}`}</Txt>
         </Column>
         <Txt variant="title">{format.lira(offer.priceTRY)}</Txt>
       </Row>
-      {hindrance ? <Notice tone={offer.status === 'accepted' ? 'green' : 'amber'} text={errorText(hindrance)} /> : <ActionButton title={t('experts.accept')} onPress={onAccept} />}
+      {hindrance ? (
+        <Notice tone={offer.status === 'accepted' ? 'green' : 'amber'} text={errorText(hindrance)} />
+      ) : (
+        <ActionButton title={t('experts.accept')} onPress={onAccept} />
+      )}
     </>
   );
 }

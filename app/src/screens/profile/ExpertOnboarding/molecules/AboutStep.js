@@ -1,3 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { BIO_LENGTH, NAME_LENGTH } from '#rules/limits.js';
+import { expertProfileSchema } from '#rules/schemas/expert.js';
+import { record, singleLine } from '#rules/schemas/fields.js';
+import { textLength } from '#rules/text.js';
+import { ActionButton } from '../../../../atoms/ActionButton';
+import { Column, Row } from '../../../../atoms/Flex';
+import { Portrait } from '../../../../atoms/Portrait';
+import { Surface } from '../../../../atoms/Surface';
+import { TextBox } from '../../../../atoms/TextBox';
+import { Txt } from '../../../../atoms/Txt';
+import { choosePortrait } from '../../../../device/chooseFile';
+import { useChangeMe, useUser } from '../../../../hooks/account';
+import { useChosenUpload } from '../../../../hooks/application';
+import { useSaveProfile, useUploadPortrait } from '../../../../hooks/profile';
+import { FailureNotice, Notice } from '../../../../molecules/Notice';
+import { RestoredNotice } from './RestoredNotice';
+import { StepPage } from './StepPage';
+import { useDraftedForm } from './draftedForm';
+import { workOf } from './workOf';
+
 const aboutSchema = record({ name: singleLine(NAME_LENGTH).required(), bio: expertProfileSchema.fields.bio });
 
 function PortraitField({ profile }) {
@@ -8,11 +29,18 @@ function PortraitField({ profile }) {
       <Row gap="lg">
         <Portrait name={profile.name} photo={profile.photoUrl} size={88} />
         <Column gap="sm" grow>
-          <Txt variant="caption" tone="inkSoft">{t('application.about.photoHint')}</Txt>
+          <Txt variant="caption" tone="inkSoft">
+            {t('application.about.photoHint')}
+          </Txt>
           <Row>
-            <ActionButton variant="outline" size="small" icon="camera" busy={upload.progress !== null}
+            <ActionButton
+              variant="outline"
+              size="small"
+              icon="camera"
+              busy={upload.progress !== null}
               title={t(profile.photoUrl ? 'application.about.changePhoto' : 'application.about.addPhoto')}
-              onPress={() => upload.start(choosePortrait)} />
+              onPress={() => upload.start(choosePortrait)}
+            />
           </Row>
         </Column>
       </Row>
@@ -45,10 +73,23 @@ export function AboutStep({ profile, draft, frame, onDone }) {
       <RestoredNotice form={form} profile={profile} />
       <PortraitField profile={profile} />
       <Surface gap="lg">
-        <TextBox {...form.field('name')} label={t('application.about.name')} hint={t('application.about.nameHint')} autoComplete="name" autoCapitalize="words" />
-        {renamed && profile.verification === 'approved' ? <Notice tone="amber" text={t('application.about.renamed')} /> : null}
-        <TextBox {...form.field('bio')} rows={6} label={t('application.about.bio')} placeholder={t('application.about.bioExample')}
-          hint={`${textLength(form.values.bio ?? '')} / ${BIO_LENGTH.max}`} />
+        <TextBox
+          {...form.field('name')}
+          label={t('application.about.name')}
+          hint={t('application.about.nameHint')}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        {renamed && profile.verification === 'approved' ? (
+          <Notice tone="amber" text={t('application.about.renamed')} />
+        ) : null}
+        <TextBox
+          {...form.field('bio')}
+          rows={6}
+          label={t('application.about.bio')}
+          placeholder={t('application.about.bioExample')}
+          hint={`${textLength(form.values.bio ?? '')} / ${BIO_LENGTH.max}`}
+        />
       </Surface>
     </StepPage>
   );

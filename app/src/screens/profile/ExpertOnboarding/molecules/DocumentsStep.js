@@ -1,15 +1,31 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { applicationStage, documentSlots } from '#rules/application.js';
+import { Column } from '../../../../atoms/Flex';
+import { Notice } from '../../../../molecules/Notice';
+import { DocumentSlot } from './DocumentSlot';
+import { StepPage } from './StepPage';
+
 export function DocumentsStep({ profile, frame, onDone }) {
   const { t } = useTranslation();
   const [attempted, setAttempted] = useState(false);
   const stage = applicationStage(profile);
   const unfinished = stage === 'needs_documents' && Boolean(frame.progress);
   return (
-    <StepPage name="documents" frame={frame} failure={attempted && unfinished ? t('application.documents.missing') : undefined}
-      onSubmit={() => (unfinished ? setAttempted(true) : onDone())}>
-      {stage === 'rejected' ? <Notice tone="red" title={profile.rejectReason} text={t('application.documents.resubmit')} /> : null}
+    <StepPage
+      name="documents"
+      frame={frame}
+      failure={attempted && unfinished ? t('application.documents.missing') : undefined}
+      onSubmit={() => (unfinished ? setAttempted(true) : onDone())}
+    >
+      {stage === 'rejected' ? (
+        <Notice tone="red" title={profile.rejectReason} text={t('application.documents.resubmit')} />
+      ) : null}
       {stage === 'pending' ? <Notice tone="green" text={t('application.documents.received')} /> : null}
       <Column gap="cards">
-        {documentSlots(profile).map((slot) => <DocumentSlot key={slot.key} slot={slot} saidAbove={profile.rejectReason} />)}
+        {documentSlots(profile).map((slot) => (
+          <DocumentSlot key={slot.key} slot={slot} saidAbove={profile.rejectReason} />
+        ))}
       </Column>
       <Notice icon="lock" text={t('application.documents.privacy')} />
     </StepPage>

@@ -1,3 +1,17 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { servicesOf } from '#rules/services.js';
+import { Divider } from '../../../../atoms/Divider';
+import { Field } from '../../../../atoms/Field';
+import { Column, Row } from '../../../../atoms/Flex';
+import { GlyphTile } from '../../../../atoms/GlyphTile';
+import { Surface } from '../../../../atoms/Surface';
+import { TextBox } from '../../../../atoms/TextBox';
+import { Txt } from '../../../../atoms/Txt';
+import { CATEGORY_LOOKS } from '../../../../constants/looks';
+import { useFormat } from '../../../../i18n/format';
+
 /** Every service of a category beside a price box. A service with no price is not offered. */
 export function PriceEditor({ category, form }) {
   const { t } = useTranslation();
@@ -13,7 +27,9 @@ export function PriceEditor({ category, form }) {
     <Surface gap="cards">
       <Row gap="md">
         <GlyphTile {...CATEGORY_LOOKS[category]} size={36} />
-        <Txt variant="heading" level={4}>{t(`categories.${category}`)}</Txt>
+        <Txt variant="heading" level={4}>
+          {t(`categories.${category}`)}
+        </Txt>
       </Row>
       {servicesOf(category).map(({ id, name, durationMin }) => {
         const index = rows.findIndex((row) => row.service === id);
@@ -25,10 +41,20 @@ export function PriceEditor({ category, form }) {
               <Row wrap gap="md">
                 <Column gap="xxs" style={styles.name}>
                   <Txt variant={index < 0 ? 'body' : 'strong'}>{name[format.language]}</Txt>
-                  <Txt variant="caption" tone="inkSoft">{format.duration(durationMin)}</Txt>
+                  <Txt variant="caption" tone="inkSoft">
+                    {format.duration(durationMin)}
+                  </Txt>
                 </Column>
-                <TextBox hideLabel icon="currency-try" inputMode="numeric" label={name[format.language]} aria-invalid={Boolean(error)}
-                  value={rows[index]?.priceTRY} onChange={(text) => setPrice(id, text)} style={styles.price} />
+                <TextBox
+                  hideLabel
+                  icon="currency-try"
+                  inputMode="numeric"
+                  label={name[format.language]}
+                  aria-invalid={Boolean(error)}
+                  value={rows[index]?.priceTRY}
+                  onChange={(text) => setPrice(id, text)}
+                  style={styles.price}
+                />
               </Row>
             </Field>
           </Fragment>

@@ -1,3 +1,6 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../../molecules/Notice';
+
 /** A saved profile that shows unsaved edits says so, or they would pass for what clients see. */
 export function RestoredNotice({ form, profile }) {
   const { t } = useTranslation();

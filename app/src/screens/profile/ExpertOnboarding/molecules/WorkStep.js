@@ -1,13 +1,46 @@
-const workSchema = record(Object.fromEntries(Object.entries(expertProfileSchema.fields).filter(([name]) => name !== 'bio')));
+import { useTranslation } from 'react-i18next';
+import { CATEGORY_IDS } from '#rules/categories.js';
+import { PROVINCES } from '#rules/places.js';
+import { expertProfileSchema } from '#rules/schemas/expert.js';
+import { record } from '#rules/schemas/fields.js';
+import { serviceById } from '#rules/services.js';
+import { LATE_REFUND_PERCENTS } from '#rules/states/offer.js';
+import { Surface } from '../../../../atoms/Surface';
+import { TextBox } from '../../../../atoms/TextBox';
+import { CATEGORY_LOOKS } from '../../../../constants/looks';
+import { useUser } from '../../../../hooks/account';
+import { useSaveProfile } from '../../../../hooks/profile';
+import { CheckRow } from '../../../../molecules/CheckRow';
+import { ChoiceChips } from '../../../../molecules/ChoiceChips';
+import { Notice } from '../../../../molecules/Notice';
+import { Section } from '../../../../molecules/Section';
+import { PickerField } from '../../../../organisms/PickerSheet';
+import { PriceEditor } from './PriceEditor';
+import { RestoredNotice } from './RestoredNotice';
+import { StepPage } from './StepPage';
+import { useDraftedForm } from './draftedForm';
+import { workOf } from './workOf';
+
+const workSchema = record(
+  Object.fromEntries(Object.entries(expertProfileSchema.fields).filter(([name]) => name !== 'bio')),
+);
 
 function RefundTerms({ value, onChange }) {
   const { t } = useTranslation();
   return (
     <Section level={3} title={t('application.work.refund')} hint={t('application.work.refundHint')}>
       <Surface flush role="radiogroup" aria-label={t('application.work.refund')}>
-        {[...LATE_REFUND_PERCENTS].sort((a, b) => b - a).map((percent) => (
-          <CheckRow key={percent} role="radio" title={t(`experts.refund.${percent}`)} value={value === percent} onChange={() => onChange(percent)} />
-        ))}
+        {[...LATE_REFUND_PERCENTS]
+          .sort((a, b) => b - a)
+          .map((percent) => (
+            <CheckRow
+              key={percent}
+              role="radio"
+              title={t(`experts.refund.${percent}`)}
+              value={value === percent}
+              onChange={() => onChange(percent)}
+            />
+          ))}
       </Surface>
     </Section>
   );
@@ -20,11 +53,18 @@ export function WorkStep({ profile, draft, frame, onDone }) {
   const first = !profile.categories.length;
   const form = useDraftedForm(workSchema, { ...workOf(profile), ...(first && { cities: [user.city] }) }, draft);
   const { categories, basePrices } = form.values;
-  const options = CATEGORY_IDS.map((value) => ({ value, label: t(`categories.${value}`), icon: CATEGORY_LOOKS[value].icon }));
+  const options = CATEGORY_IDS.map((value) => ({
+    value,
+    label: t(`categories.${value}`),
+    icon: CATEGORY_LOOKS[value].icon,
+  }));
   const added = categories.some((category) => !profile.categories.includes(category));
 
   const chooseCategories = (next) =>
-    form.change({ categories: next, basePrices: basePrices.filter((row) => next.includes(serviceById(row.service).category)) });
+    form.change({
+      categories: next,
+      basePrices: basePrices.filter((row) => next.includes(serviceById(row.service).category)),
+    });
 
   const submit = () =>
     form.submit(async (work) => {
@@ -38,21 +78,51 @@ export function WorkStep({ profile, draft, frame, onDone }) {
     <StepPage name="work" frame={frame} failure={form.failure} busy={form.busy} onSubmit={submit}>
       <RestoredNotice form={form} profile={profile} />
       <Surface gap="lg">
-        <ChoiceChips {...form.field('categories')} multiple label={t('application.work.categories')} options={options} onChange={chooseCategories} />
+        <ChoiceChips
+          {...form.field('categories')}
+          multiple
+          label={t('application.work.categories')}
+          options={options}
+          onChange={chooseCategories}
+        />
         {added && profile.verification === 'approved' ? <Notice text={t('application.work.added')} /> : null}
-        <PickerField {...form.field('cities')} multiple icon="map-pin" label={t('application.work.cities')} options={PROVINCES} />
+        <PickerField
+          {...form.field('cities')}
+          multiple
+          icon="map-pin"
+          label={t('application.work.cities')}
+          options={PROVINCES}
+        />
       </Surface>
       {categories.length ? (
         <Section level={3} title={t('experts.prices')} hint={t('application.work.pricesHint')}>
-          {!basePrices.length && form.errorOf('basePrices') ? <Notice tone="red" text={t('application.work.noPrices')} /> : null}
-          {categories.map((category) => <PriceEditor key={category} category={category} form={form} />)}
+          {!basePrices.length && form.errorOf('basePrices') ? (
+            <Notice tone="red" text={t('application.work.noPrices')} />
+          ) : null}
+          {categories.map((category) => (
+            <PriceEditor key={category} category={category} form={form} />
+          ))}
         </Section>
       ) : null}
       <RefundTerms {...form.field('lateRefundPercent')} />
       <Surface gap="lg">
-        <TextBox {...form.field('clinicAddress')} optional rows={2} label={t('experts.clinic')} hint={t('application.work.clinicHint')} />
-        <TextBox {...form.field('iban')} optional icon="bank-outline" label="IBAN" placeholder="TR00 0000 0000 0000 0000 0000 00"
-          hint={t('application.work.ibanHint')} autoCapitalize="characters" autoCorrect={false} />
+        <TextBox
+          {...form.field('clinicAddress')}
+          optional
+          rows={2}
+          label={t('experts.clinic')}
+          hint={t('application.work.clinicHint')}
+        />
+        <TextBox
+          {...form.field('iban')}
+          optional
+          icon="bank-outline"
+          label="IBAN"
+          placeholder="TR00 0000 0000 0000 0000 0000 00"
+          hint={t('application.work.ibanHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
       </Surface>
     </StepPage>
   );

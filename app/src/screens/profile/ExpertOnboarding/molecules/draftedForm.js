@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { useForm } from '../../../../hooks/form';
+
 /** A form whose changes also go to the draft, so that leaving the screen or closing the app loses nothing. */
 export function useDraftedForm(schema, saved, draft) {
   const names = Object.keys(saved);
