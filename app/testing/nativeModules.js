@@ -31,3 +31,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(100),
   };
 });
+
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));

@@ -3,3 +3,5 @@ import { api } from './transport';
 export const fetchAppointments = (when, cursor) => api.get('/appointments', { when, cursor });
 
 export const fetchAppointment = (id) => api.get(`/appointments/${id}`);
+
+export const fetchCalendarFile = (id) => api.get(`/appointments/${id}/calendar`);

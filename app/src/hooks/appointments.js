@@ -1,5 +1,9 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { fetchAppointment, fetchAppointments } from '../api/appointments';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { millis, overlaps, spanOf } from '#rules/time.js';
+import { fetchAppointment, fetchAppointments, fetchCalendarFile } from '../api/appointments';
+import { handOverFile } from '../device/handOverFile';
+import { pagedItems } from '../utils/lists';
 import { pagedQuery } from './queryClient';
 
 export const appointmentKeys = {
@@ -21,3 +25,16 @@ export const useNextAppointment = () =>
 
 export const useAppointment = (id) =>
   useQuery({ queryKey: appointmentKeys.one(id), queryFn: () => fetchAppointment(id) });
+
+/** One of the user's own appointments that overlaps this span, if there is any. */
+export function useClashingAppointment(span) {
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useAppointmentList('upcoming');
+  const visits = pagedItems(data);
+  const readOn = hasNextPage && !isFetching && !isError && millis(visits.at(-1).startsAt) < span.end;
+  useEffect(() => {
+    if (readOn) fetchNextPage();
+  }, [readOn, fetchNextPage]);
+  return visits.find((visit) => overlaps(spanOf(visit.startsAt, visit.durationMin), span));
+}
+
+export const useAddToCalendar = () => useMutation({ mutationFn: (id) => fetchCalendarFile(id).then(handOverFile) });

@@ -11,3 +11,4 @@ export * from './offering';
 export * from './requests';
 export * from './requestDetail';
 export * from './chat';
+export * from './checkout';

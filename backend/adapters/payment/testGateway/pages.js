@@ -1,23 +1,36 @@
 // The pages that a real provider would host: the card form and the bank's 3-D Secure step.
+import { readFileSync } from 'node:fs';
 import formbody from '@fastify/formbody';
 import { UUID } from '#rules/schemas/fields.js';
 import { found } from '../../../core/problem.js';
 import { answerChallenge, readCharge } from './books.js';
+import { cardFormPage, challengePage, lookOf } from './markup.js';
 
 export const CARD_FORM_PATH = '/test-gateway/card-form';
 export const challengePath = (paymentId) => `/test-gateway/challenge/${paymentId}`;
 
-const CHALLENGE_PAGE = `<!doctype html><html lang="tr"><meta charset="utf-8"><title>3-D Secure</title>
-<form method="post"><button name="answer" value="approve">Onayla</button><button name="answer" value="reject">Reddet</button></form>`;
+const ASSET_TYPES = { 'cardForm.js': 'text/javascript', 'pages.css': 'text/css' };
+
+const sendPage = (reply, html) =>
+  reply
+    .type('text/html; charset=utf-8')
+    .header('content-security-policy', "default-src 'self'; frame-ancestors 'self'")
+    .send(html);
 
 export async function gatewayPages(app, { ctx }) {
   await app.register(formbody);
   const chargeOf = async ({ params }) => found(UUID.test(params.id) && (await readCharge(ctx, params.id)));
 
-  app.get(challengePath(':id'), async (request, reply) => {
-    await chargeOf(request);
-    return reply.type('text/html').send(CHALLENGE_PAGE);
-  });
+  for (const [name, type] of Object.entries(ASSET_TYPES)) {
+    const content = readFileSync(new URL(`public/${name}`, import.meta.url));
+    app.get(`/test-gateway/${name}`, (_request, reply) => reply.type(type).send(content));
+  }
+
+  app.get(CARD_FORM_PATH, (request, reply) => sendPage(reply, cardFormPage(lookOf(request.query))));
+
+  app.get(challengePath(':id'), async (request, reply) =>
+    sendPage(reply, challengePage(lookOf(request.query), (await chargeOf(request)).amount)),
+  );
 
   app.post(challengePath(':id'), async (request, reply) => {
     const { paymentId, returnUrl } = await chargeOf(request);

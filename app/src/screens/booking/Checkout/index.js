@@ -1,5 +1,126 @@
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { spanOf } from '#rules/time.js';
+import { ActionButton } from '../../../atoms/ActionButton';
+import { useServerConfig } from '../../../hooks/account';
+import { useClashingAppointment } from '../../../hooks/appointments';
+import { useRequest } from '../../../hooks/requests';
+import { errorText } from '../../../i18n';
+import { useFormat } from '../../../i18n/format';
+import { BlankSlate } from '../../../molecules/BlankSlate';
+import { Notice } from '../../../molecules/Notice';
+import { hasUsableData, QueryState } from '../../../molecules/QueryState';
+import { openScreen } from '../../../navigation/routes';
+import { CardEntry } from '../../../organisms/CardEntry';
+import { DoorFields } from '../../../organisms/DoorFields';
 import { Page } from '../../../organisms/Page';
+import { PaymentWait } from '../../../organisms/PaymentWait';
+import { OrderSummary } from './molecules/OrderSummary';
+import { useCheckout } from './useCheckout';
 
-export function CheckoutScreen() {
-  return <Page />;
+/** The code of what keeps this offer from being paid, if anything does. */
+function hindranceTo(request, offer) {
+  if (request.pendingPayment) return request.pendingPayment.offerId === offer.id ? null : 'payment_unresolved';
+  if (request.status !== 'open') return `request_${request.status}`;
+  if (offer.status === 'sent') return offer.obstacle;
+  return offer.endReason === 'revised' ? 'checkout_offer_revised' : `offer_${offer.status}`;
+}
+
+function Unpayable({ request, code, navigation }) {
+  const { t } = useTranslation();
+  const requestId = request.id;
+  const action = request.pendingPayment
+    ? {
+        title: t('checkout.toOtherPayment'),
+        onPress: () => navigation.replace('Checkout', { requestId, offerId: request.pendingPayment.offerId }),
+      }
+    : { title: t('checkout.toOffers'), onPress: () => openScreen('RequestDetail', { requestId }) };
+  return (
+    <BlankSlate
+      icon="calendar-remove-outline"
+      tone="amber"
+      title={t('checkout.unpayable')}
+      hint={errorText(code)}
+      action={action}
+    />
+  );
+}
+
+function OfferCheckout({ request, offer, navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const config = useServerConfig();
+  const card = useRef(null);
+  const address = useRef(null);
+  const onBooked = useCallback(
+    (appointmentId) => navigation.replace('AppointmentDetail', { appointmentId }),
+    [navigation],
+  );
+  const { door, payment, pay, busy, failure } = useCheckout({ request, offer, card, onBooked });
+  const clash = useClashingAppointment(spanOf(offer.proposedAt, offer.durationMin));
+  const hindrance = !busy && hindranceTo(request, offer);
+
+  if (hindrance) {
+    return (
+      <Page>
+        <Notice tone="red" text={failure !== errorText(hindrance) && failure} />
+        <Unpayable request={request} code={hindrance} navigation={navigation} />
+      </Page>
+    );
+  }
+
+  function press() {
+    if (offer.mode === 'home' && !door.values.address?.trim()) address.current.focus();
+    pay();
+  }
+
+  const footer = (
+    <>
+      <Notice tone="red" text={failure} />
+      <PaymentWait payment={payment} />
+      <ActionButton
+        icon="lock"
+        title={t('checkout.pay', { price: format.lira(offer.priceTRY) })}
+        busy={busy}
+        onPress={press}
+      />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      <Notice
+        tone="amber"
+        text={
+          clash &&
+          clash.offerId !== offer.id &&
+          t('checkout.clash', { when: format.dateTime(clash.startsAt), name: clash.expert.name })
+        }
+      />
+      <Notice
+        tone="amber"
+        text={
+          offer.modeDiffers &&
+          t('checkout.modeDiffers', { asked: t(`modes.${request.mode}`), offered: t(`modes.${offer.mode}`) })
+        }
+      />
+      <OrderSummary request={request} offer={offer} />
+      {offer.mode === 'home' ? (
+        <DoorFields form={door} city={request.city} district={request.district} addressRef={address} />
+      ) : null}
+      <QueryState query={config}>{({ cardFormUrl }) => <CardEntry ref={card} url={cardFormUrl} />}</QueryState>
+    </Page>
+  );
+}
+
+export function CheckoutScreen({ route: { params }, navigation }) {
+  const query = useRequest(params.requestId);
+  const offer = hasUsableData(query) && query.data.offers.find(({ id }) => id === params.offerId);
+  if (offer) return <OfferCheckout key={offer.id} request={query.data} offer={offer} navigation={navigation} />;
+  return (
+    <Page>
+      <QueryState query={query}>
+        {(request) => <Unpayable request={request} code="status_404" navigation={navigation} />}
+      </QueryState>
+    </Page>
+  );
 }

@@ -1,0 +1,81 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { doorSchema } from '#rules/schemas/offer.js';
+import { backOutOfPayment, fetchPayment, payForOffer } from '../api/payments';
+import { useAccountStore } from './account';
+import { appointmentKeys } from './appointments';
+import { useForm } from './form';
+import { refetchKeys } from './queryClient';
+import { requestKeys } from './requests';
+
+const POLL_MS = 1000;
+const LAST_DOOR = 'lastDoor';
+const homeVisitSchema = doorSchema.shape({ address: doorSchema.fields.address.required() });
+
+const pause = () => new Promise((resolve) => setTimeout(resolve, POLL_MS));
+
+/**
+ * Pays for offers, one at a time. `pay(offerId, body)` and `resume(paymentId)` wait through 3-D Secure and a slow bank,
+ * and give the `confirmed` or `declined` result; `pending` only if the screen closed first. Draw `PaymentWait` with it.
+ */
+export function usePayment() {
+  const queryClient = useQueryClient();
+  const [pending, setPending] = useState(null);
+  const open = useRef(true);
+  const backOut = useMutation({ mutationFn: () => backOutOfPayment(pending.paymentId) });
+  useEffect(() => {
+    open.current = true;
+    return () => void (open.current = false);
+  }, []);
+
+  async function follow(firstAnswer) {
+    try {
+      let answer = await firstAnswer;
+      while (answer.result === 'pending' && open.current) {
+        const last = answer;
+        setPending(last);
+        await pause();
+        // A lost connection says nothing about the payment, so the question is asked again.
+        answer = await fetchPayment(last.paymentId).catch((error) =>
+          [401, 404].includes(error.status) ? Promise.reject(error) : last,
+        );
+      }
+      if (answer.appointment) queryClient.setQueryData(appointmentKeys.one(answer.appointment.id), answer.appointment);
+      return answer;
+    } finally {
+      setPending(null);
+      backOut.reset();
+      refetchKeys(queryClient, [requestKeys.all, appointmentKeys.all]);
+    }
+  }
+
+  return {
+    pending,
+    backOut,
+    pay: (offerId, body) => follow(payForOffer(offerId, body)),
+    resume: (paymentId) => follow({ result: 'pending', paymentId }),
+  };
+}
+
+/** The form for `DoorFields`. What is typed is kept on the device, for a reload and for the next visit in that district. */
+export function useDoorForm({ mode, city, district }) {
+  const store = useAccountStore();
+  const atHome = mode === 'home';
+  const form = useForm(atHome ? homeVisitSchema : doorSchema, {});
+  const place = `${city}/${district}`;
+  const { values } = form;
+  const latest = useRef(form);
+  useEffect(() => {
+    latest.current = form;
+  });
+  useEffect(() => {
+    if (!atHome) return;
+    store
+      .get(LAST_DOOR)
+      .then((kept) => kept?.place === place && latest.current.change({ ...kept.values, ...latest.current.values }));
+  }, [atHome, place, store]);
+  useEffect(() => {
+    if (Object.keys(values).length) store.set(LAST_DOOR, { place, values });
+  }, [place, store, values]);
+  return form;
+}

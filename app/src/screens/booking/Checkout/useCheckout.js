@@ -1,0 +1,43 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDoorForm, usePayment } from '../../../hooks/payments';
+import { errorText } from '../../../i18n';
+
+/** Pays for one offer, and picks up a payment of it that was under way before a reload or a lost answer. */
+export function useCheckout({ request, offer, card, onBooked }) {
+  const { t } = useTranslation();
+  const payment = usePayment();
+  const door = useDoorForm({ ...request, mode: offer.mode });
+  const [setback, setSetback] = useState(null);
+  const [bookedId, setBookedId] = useState(null);
+  const resumed = useRef(null);
+  const busy = door.busy || Boolean(payment.pending);
+  const unresolvedId = request.pendingPayment?.offerId === offer.id ? request.pendingPayment.id : null;
+  const appointmentId = bookedId ?? (offer.status === 'accepted' ? request.appointmentId : null);
+
+  function conclude({ result, appointment, reason }) {
+    if (result === 'confirmed') setBookedId(appointment.id);
+    if (result === 'declined') setSetback(t(`checkout.declined.${reason}`));
+  }
+
+  useEffect(() => {
+    if (!unresolvedId || busy || resumed.current === unresolvedId) return;
+    resumed.current = unresolvedId;
+    payment.resume(unresolvedId).then(conclude, (error) => setSetback(errorText(error)));
+  });
+
+  useEffect(() => {
+    if (appointmentId) onBooked(appointmentId);
+  }, [appointmentId, onBooked]);
+
+  function pay() {
+    setSetback(null);
+    return door.submit(async (fields) => {
+      const paymentToken = await card.current?.requestToken();
+      if (paymentToken) conclude(await payment.pay(offer.id, { ...fields, paymentToken }));
+      else setSetback(t('checkout.checkCard'));
+    });
+  }
+
+  return { door, payment, pay, busy: busy || Boolean(appointmentId), failure: busy ? null : (setback ?? door.failure) };
+}
