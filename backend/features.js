@@ -10,6 +10,7 @@ import { notifications } from './notifications/index.js';
 import { offers } from './offers/index.js';
 import { requests } from './requests/index.js';
 import { staffPanel } from './staff/index.js';
+import { visits } from './visits/index.js';
 
 /** A feature is any of: routes, jobs, sweeps, frames, outgoingFrames, plugin, appConfig and webSources. */
 // prettier-ignore
@@ -25,5 +26,6 @@ export const FEATURES = [
   checkout,
   appointments,
   chat,
+  visits,
   medications,
 ];

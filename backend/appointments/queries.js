@@ -39,7 +39,7 @@ function appointmentView(ctx, user, row) {
     priceTRY: row.price,
     paymentRef: row.gatewayRef ?? row.paymentId,
     lateRefundPercent: row.lateRefundPercent,
-    freeCancelUntil: new Date(freeCancellationEnd(row.startsAt)),
+    freeCancelUntil: row.lateTerms ? row.movedAt : new Date(freeCancellationEnd(row.startsAt)),
     refundTRY: row.refundOwed,
     refundPending: row.refundPaid < row.refundOwed,
     status: row.status,

@@ -13,8 +13,7 @@ export const disputeDeadline = (visit) => millis(visit.endsAt) + DISPUTE_WINDOW;
 
 export const changeBy = (visit, side) => visit.changes.find((change) => change.askedBy === side);
 
-export const openCancellation = (visit) =>
-  visit.changes.find((change) => change.askedBy === 'client' && change.kind === 'cancel');
+export const openCancellation = (visit) => visit.changes.find((change) => change.kind === 'cancel');
 
 /** The changes that the expert may carry out as a move: asked for by the client, or agreed to. */
 export const agreedMoves = (visit) =>
@@ -87,7 +86,12 @@ export const APPOINTMENT_STATES = {
       'noShow',
       ['expert'],
       'no_show',
-      ...[tooSoon, cancellationOpen, disputed, windowClosed, clientJoined, expertAbsent],
+      tooSoon,
+      cancellationOpen,
+      disputed,
+      windowClosed,
+      clientJoined,
+      expertAbsent,
     ),
     row('completed', 'review', ['client'], 'completed', reviewed),
     ...HELD.flatMap((status) => [

@@ -29,8 +29,8 @@ export const up = (db) =>
     );
     create index on changes (appointment_id);
     create unique index one_live_change on changes (appointment_id, asked_by) where status in ('open', 'agreed');
-    create index on changes (remind_at) where status = 'open' and remind_at is not null;
-    create index on changes (escalate_at) where status = 'open' and escalate_at is not null;
+    create index on changes (remind_at) where status in ('open', 'agreed') and remind_at is not null;
+    create index on changes (escalate_at) where status in ('open', 'agreed') and escalate_at is not null;
 
     create table appointment_events (
       id uuid primary key default gen_random_uuid(),

@@ -12,3 +12,4 @@ export * from './requests';
 export * from './requestDetail';
 export * from './chat';
 export * from './checkout';
+export * from './visitSteps';

@@ -1,0 +1,26 @@
+// These keys lie under 'appointments', so whatever refreshes an appointment refreshes them too.
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { fetchEarnings, fetchFreeTimes, fetchProgress, fetchReviewPrompt, VISIT_CALLS } from '../api/visits';
+import { pagedQuery, refetchKeys } from './queryClient';
+
+export const useVisitProgress = (id) =>
+  useQuery({ queryKey: ['appointments', 'progress', id], queryFn: () => fetchProgress(id) });
+
+export const useFreeTimes = (id, day) =>
+  useQuery({ queryKey: ['appointments', 'freeTimes', id, day], queryFn: () => fetchFreeTimes(id, day), staleTime: 0 });
+
+export const useReviewPrompt = () =>
+  useQuery({ queryKey: ['appointments', 'reviewPrompt'], queryFn: fetchReviewPrompt });
+
+export const useEarningsList = () => useInfiniteQuery(pagedQuery(['appointments', 'earnings'], fetchEarnings));
+
+/** A refusal refreshes too, since it means that the screen was out of date. */
+export function useVisitAction(id, action) {
+  const queryClient = useQueryClient();
+  const refresh = () => refetchKeys(queryClient, [['appointments'], ['experts']]);
+  return useMutation({
+    mutationFn: (input) => VISIT_CALLS[action](id, input),
+    onSuccess: () => void refresh(),
+    onError: (error) => void (error.status === 409 && refresh()),
+  });
+}

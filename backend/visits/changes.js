@@ -1,0 +1,181 @@
+// Asking for a move or a cancellation, and the expert's move. Cancelling itself is in outcomes.js.
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { freeStarts, timeObstacle } from '#rules/calendar.js';
+import {
+  agreedMoves,
+  changeBy,
+  clientRefund,
+  escalationTime,
+  isLate,
+  openCancellation,
+} from '#rules/states/appointment.js';
+import { dayEnd, dayOf, dayStart, millis, MINUTE, spanOf } from '#rules/time.js';
+import { postMessage } from '../chat/post.js';
+import { badInput, found, notFound, wrongState } from '../core/problem.js';
+import { calendarOf } from '../offers/calendar.js';
+import { flagClashingOffers } from '../offers/flags.js';
+import { nowOf, permit, readVisit, recordEvent, updateVisit, withVisit } from './visit.js';
+
+const CHANGES_PER_SIDE = 50;
+
+const durationOf = (visit) => (visit.endsAt - visit.startsAt) / MINUTE;
+
+const changeView = ({ id, appointmentId, askedBy, kind, startsAt, refund, status, createdAt }) => ({
+  id,
+  appointmentId,
+  askedBy,
+  kind,
+  startsAt,
+  status,
+  createdAt,
+  refundTRY: refund,
+});
+
+const setStatus = (tx, change, status) =>
+  tx.db.updateTable('changes').set({ status }).where('id', '=', change.id).returningAll().executeTakeFirstOrThrow();
+
+/** Ends the visit's live changes: those that `wasApplied` picks as applied, and the rest as lapsed. */
+export async function endChanges(tx, visit, wasApplied) {
+  for (const change of visit.changes) await setStatus(tx, change, wasApplied(change) ? 'applied' : 'lapsed');
+}
+
+async function insertChange(tx, visit, user, { kind, startsAt }) {
+  const now = tx.clock.now();
+  const { count } = await tx.db
+    .selectFrom('changes')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('appointmentId', '=', visit.id)
+    .where('askedBy', '=', user.role)
+    .executeTakeFirstOrThrow();
+  if (count >= CHANGES_PER_SIDE) throw wrongState('too_many_changes');
+  const earlier = changeBy(visit, user.role);
+  if (earlier) await setStatus(tx, earlier, 'withdrawn');
+  const values = { appointmentId: visit.id, askedBy: user.role, kind, createdAt: nowOf(tx) };
+  if (kind === 'reschedule') values.startsAt = startsAt;
+  else {
+    const deadline = escalationTime(visit, now);
+    values.refund = user.role === 'expert' ? visit.priceTRY : clientRefund(visit, now);
+    values.escalateAt = new Date(deadline);
+    values.remindAt = new Date((now + deadline) / 2);
+  }
+  const change = await tx.db.insertInto('changes').values(values).returningAll().executeTakeFirstOrThrow();
+  await recordEvent(tx, visit, user, `${kind}_asked`, {
+    startsAt: change.startsAt,
+    refundTRY: change.refund,
+    notice: kind === 'cancel' ? 'cancellation_asked' : 'move_asked',
+  });
+  return change;
+}
+
+function checkAskedTime(visit, user, startsAt, now) {
+  // A client may leave the choice of time to the expert.
+  if (!startsAt && user.role === 'expert') throw badInput({ startsAt: 'required' });
+  if (!startsAt) return;
+  if (millis(startsAt) <= now) throw wrongState('time_passed', { startsAt: 'time_passed' });
+  if (millis(startsAt) === millis(visit.startsAt)) throw badInput({ startsAt: 'same_time' });
+}
+
+/** A new request replaces the asker's earlier one, except that a repeated cancellation keeps its first time and refund. */
+export function askForChange(ctx, user, id, body) {
+  return withVisit(ctx, user, id, async (tx, visit) => {
+    permit(tx, visit, 'ask', user);
+    if (body.kind === 'reschedule') checkAskedTime(visit, user, body.startsAt, tx.clock.now());
+    const earlier = changeBy(visit, user.role);
+    const repeated = body.kind === 'cancel' && earlier?.kind === 'cancel';
+    const change = await (repeated ? setStatus(tx, earlier, earlier.status) : insertChange(tx, visit, user, body));
+    await postMessage(tx, {
+      id: randomUUID(),
+      requestId: visit.requestId,
+      senderId: user.id,
+      recipientId: user.role === 'client' ? visit.expertId : visit.clientId,
+      body: body.message,
+      changeId: change.id,
+    });
+    return changeView(change);
+  });
+}
+
+/** Runs `work` on a live change that `side` asked for. */
+async function withChange(ctx, user, changeId, side, work) {
+  const { appointmentId, askedBy } = found(
+    await ctx.db.selectFrom('changes').selectAll().where('id', '=', changeId).executeTakeFirst(),
+  );
+  if (askedBy !== side) throw notFound();
+  return withVisit(ctx, user, appointmentId, async (tx, visit) => {
+    const change = changeBy(visit, side);
+    if (change?.id !== changeId) throw wrongState('change_not_open');
+    return changeView(await work(tx, visit, change));
+  });
+}
+
+async function takeBack(tx, visit, user, change) {
+  // A cancellation that had gone to staff leaves them nothing to settle.
+  const cancellationRemains = visit.changes.some((other) => other !== change && other.kind === 'cancel');
+  if (!cancellationRemains) await updateVisit(tx, visit, { disputedAt: null, disputedBy: null });
+  await recordEvent(tx, visit, user, 'withdrawn', { notice: 'change_withdrawn' });
+  return setStatus(tx, change, 'withdrawn');
+}
+
+export function withdrawChange(ctx, user, changeId) {
+  return withChange(ctx, user, changeId, user.role, (tx, visit, change) => {
+    permit(tx, visit, 'withdraw', user);
+    return takeBack(tx, visit, user, change);
+  });
+}
+
+export function agreeToChange(ctx, user, changeId) {
+  return withChange(ctx, user, changeId, 'expert', async (tx, visit, change) => {
+    permit(tx, visit, 'agree', user);
+    if (change.startsAt && millis(change.startsAt) <= tx.clock.now()) throw wrongState('time_passed');
+    // Agreeing to a new time is the opposite of cancelling.
+    if (change.startsAt && openCancellation(visit)) await takeBack(tx, visit, user, openCancellation(visit));
+    await recordEvent(tx, visit, user, 'agreed', { startsAt: change.startsAt, notice: 'change_agreed' });
+    return setStatus(tx, change, 'agreed');
+  });
+}
+
+/** The expert's least notice protects them from others, so it does not bind their own choices. */
+async function calendarFor(ctx, user, visit, span) {
+  const calendar = await calendarOf(ctx, visit.expertId, span, { holds: true, exceptAppointmentId: visit.id });
+  return user.role === 'expert' ? { ...calendar, noticeMin: 0 } : calendar;
+}
+
+export async function freeTimes(ctx, user, id, day) {
+  const visit = await readVisit(ctx, user, id);
+  permit(ctx, visit, 'ask', user);
+  const calendar = await calendarFor(ctx, user, visit, { start: dayStart(day), end: dayEnd(day) });
+  const starts = freeStarts(day, durationOf(visit), calendar, ctx.clock.now());
+  return { times: starts.filter((start) => start !== millis(visit.startsAt)).map((start) => new Date(start)) };
+}
+
+export function moveVisit(ctx, user, id, { startsAt }) {
+  return withVisit(ctx, user, id, async (tx, visit) => {
+    permit(tx, visit, 'reschedule', user);
+    const span = spanOf(startsAt, durationOf(visit));
+    const isThisMove = (change) => Boolean(change.startsAt) && millis(change.startsAt) === span.start;
+    if (!agreedMoves(visit).some(isThisMove)) throw wrongState('time_not_agreed');
+    if (openCancellation(visit)) throw wrongState('cancellation_open');
+    const obstacle = timeObstacle(span, await calendarFor(tx, user, visit, span), tx.clock.now());
+    if (obstacle) throw wrongState(obstacle);
+
+    const day = dayOf(span.start);
+    await sql`update requests set window_start = least(window_start, ${day}), window_end = greatest(window_end, ${day})
+              where id = ${visit.requestId}`.execute(tx.db);
+    const asked = changeBy(visit, 'client');
+    const proposed = changeBy(visit, 'expert');
+    const expertAskedFirst = asked && proposed && millis(proposed.createdAt) < millis(asked.createdAt);
+    await updateVisit(tx, visit, {
+      startsAt: new Date(span.start),
+      endsAt: new Date(span.end),
+      lateTerms: asked && !expertAskedFirst ? isLate(visit, asked.createdAt) : visit.lateTerms,
+      movedAt: nowOf(tx),
+      remindersPassed: 0,
+      clientJoinedAt: null,
+      expertJoinedAt: null,
+    });
+    await endChanges(tx, visit, isThisMove);
+    await flagClashingOffers(tx, visit.expertId, span);
+    await recordEvent(tx, visit, user, 'moved', { startsAt: new Date(span.start), notice: 'visit_moved' });
+  });
+}

@@ -1,0 +1,79 @@
+import { sql } from 'kysely';
+import { leastRefund } from '#rules/states/appointment.js';
+import { accountChanged } from '../accounts/sessions.js';
+import { audit } from '../core/audit.js';
+import { pageOf, readCursor } from '../core/paging.js';
+import { found, notFound } from '../core/problem.js';
+import { allRows } from '../db/rows.js';
+import { lockUser, transact } from '../db/transact.js';
+import { endVisit } from './outcomes.js';
+import { progressOf, visitView } from './progress.js';
+import { nowOf, visitOf, VISITS } from './visit.js';
+
+/** Unsettled disputes, longest waiting first. */
+export async function openDisputes(ctx, { cursor, limit }) {
+  const last = readCursor(cursor, 'instant', 'id');
+  const rows = await allRows(
+    ctx,
+    sql`select v.*, c.name as client_name, e.name as expert_name from (
+          ${VISITS} where a.disputed_at is not null and a.settled_at is null
+          ${last ? sql`and (a.disputed_at, a.id) > (${last[0]}, ${last[1]})` : sql``}
+          order by a.disputed_at, a.id limit ${limit + 1}
+        ) v join users c on c.id = v.client_id join users e on e.id = v.expert_id order by v.disputed_at, v.id`,
+  );
+  const view = (row) => ({
+    ...visitView(visitOf(row)),
+    reference: row.reference,
+    leastRefundTRY: leastRefund(visitOf(row)),
+    client: { id: row.clientId, name: row.clientName },
+    expert: { id: row.expertId, name: row.expertName },
+  });
+  return pageOf(rows, limit, (row) => [row.disputedAt, row.id], view);
+}
+
+/** Staff see a visit's history only once it is disputed, and each look is recorded. */
+export async function disputeFile(ctx, staff, id) {
+  const progress = await progressOf(ctx, staff, id);
+  if (!progress.disputedAt) throw notFound();
+  await audit(ctx, staff, 'dispute.viewed', id);
+  return { ...progress, leastRefundTRY: leastRefund(progress) };
+}
+
+/** Refunds that the gateway has failed at least once, and that are still being retried. */
+export async function stuckRefunds(ctx, { cursor, limit }) {
+  const last = readCursor(cursor, 'id');
+  const rows = await allRows(
+    ctx,
+    sql`select id, gateway_ref, refund_owed - refund_paid as amount, refund_attempts as attempts, refund_at as retry_at
+        from payments where refund_at is not null and refund_attempts > 0 and refund_owed > refund_paid
+        ${last ? sql`and id > ${last[0]}` : sql``} order by id limit ${limit + 1}`,
+  );
+  return pageOf(
+    rows,
+    limit,
+    (row) => [row.id],
+    ({ amount, ...row }) => ({ ...row, amountTRY: amount }),
+  );
+}
+
+/** Suspending cancels the expert's coming visits with full refunds. Lifting it does not bring them back. */
+export function setSuspension(ctx, staff, expertId, suspended) {
+  return transact(ctx, async (tx) => {
+    await lockUser(tx, expertId);
+    const now = nowOf(tx);
+    found(
+      await tx.db
+        .updateTable('expertProfiles')
+        .set({ suspendedAt: suspended ? now : null })
+        .where('userId', '=', expertId)
+        .returning('userId')
+        .executeTakeFirst(),
+    );
+    const coming = sql`${VISITS} where a.expert_id = ${expertId} and a.status = 'confirmed' and a.starts_at > ${now}`;
+    const visits = suspended ? (await allRows(tx, coming)).map(visitOf) : [];
+    for (const visit of visits) await endVisit(tx, visit, staff, 'cancelled', { refundTRY: visit.priceTRY });
+    await audit(tx, staff, suspended ? 'expert.suspended' : 'expert.reinstated', expertId);
+    await accountChanged(tx, expertId);
+    return { id: expertId, suspended, cancelledCount: visits.length };
+  });
+}
