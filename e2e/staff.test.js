@@ -46,9 +46,10 @@ test('staff sign in, view a document, and approve one category and reject anothe
   const speech = page.getByRole('form', { name: 'Dil ve konuşma terapisti' });
   await press(page.getByRole('form', { name: 'Fizyoterapist' }), 'Onayla');
   await page.getByRole('status').waitFor();
+  await inspect(page, 'decided');
   await press(speech, 'Reddet');
   await speech.getByRole('alert').waitFor();
-  await inspect(page, 'expert');
+  await inspect(page, 'reason-missing');
   await speech.getByLabel('Ret gerekçesi').fill('Diplomanın arka yüzü eksik.');
   await press(speech, 'Reddet');
   await shown(speech, 'Reddedildi').waitFor();

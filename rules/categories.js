@@ -10,6 +10,31 @@ export const CATEGORY_IDS = [
   'childcare',
 ];
 
+export const CATEGORY_NAMES = {
+  tr: {
+    physio: 'Fizyoterapist',
+    dietitian: 'Diyetisyen',
+    psychologist: 'Psikolog',
+    family_counselor: 'Aile danışmanı',
+    audiologist: 'Odyolog',
+    speech_therapist: 'Dil ve konuşma terapisti',
+    nursing: 'Hemşire ve evde bakım',
+    caregiver: 'Hasta ve yaşlı bakıcısı',
+    childcare: 'Çocuk bakıcısı',
+  },
+  en: {
+    physio: 'Physiotherapist',
+    dietitian: 'Dietitian',
+    psychologist: 'Psychologist',
+    family_counselor: 'Family counsellor',
+    audiologist: 'Audiologist',
+    speech_therapist: 'Speech and language therapist',
+    nursing: 'Nurse and home care',
+    caregiver: 'Caregiver',
+    childcare: 'Childcare provider',
+  },
+};
+
 export const VISIT_MODES = ['home', 'clinic', 'video'];
 
 const HOME_CATEGORIES = ['physio', 'nursing', 'caregiver'];

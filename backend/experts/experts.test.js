@@ -85,6 +85,10 @@ test('a photo is resized and loses its location, and the one it replaces is gone
   for (const bytes of [SAMPLE_PDF, taken.subarray(0, 40)]) {
     await assert.rejects(expert.upload('/me/photo', {}, bytes), { fields: { file: 'unsupported_file' } });
   }
+  // A JPEG states its height and width five bytes into its frame header.
+  const vast = Buffer.from(taken);
+  vast.writeUInt32BE(20_000 * 0x10001, vast.indexOf('ffc0', 'hex') + 5);
+  await assert.rejects(expert.upload('/me/photo', {}, vast), { fields: { file: 'too_many_pixels' } });
   const shown = await client.get(`/experts/${expert.id}`);
   assert.deepEqual([shown.photoUrl, shown.verified], [photoUrl, true]);
 });

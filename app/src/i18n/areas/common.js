@@ -1,3 +1,5 @@
+import { CATEGORY_NAMES } from '#rules/categories.js';
+
 export const commonTexts = {
   tr: {
     common: {
@@ -67,17 +69,7 @@ export const commonTexts = {
       zone: 'Türkiye saati',
     },
     roles: { client: 'Danışan', expert: 'Uzman', staff: 'Yetkili' },
-    categories: {
-      physio: 'Fizyoterapist',
-      dietitian: 'Diyetisyen',
-      psychologist: 'Psikolog',
-      family_counselor: 'Aile danışmanı',
-      audiologist: 'Odyolog',
-      speech_therapist: 'Dil ve konuşma terapisti',
-      nursing: 'Hemşire ve evde bakım',
-      caregiver: 'Hasta ve yaşlı bakıcısı',
-      childcare: 'Çocuk bakıcısı',
-    },
+    categories: CATEGORY_NAMES.tr,
     modes: { home: 'Evde', clinic: 'Klinikte', video: 'Görüntülü' },
     statuses: {
       open: 'Açık',
@@ -173,17 +165,7 @@ export const commonTexts = {
       zone: 'Türkiye time',
     },
     roles: { client: 'Client', expert: 'Expert', staff: 'Staff' },
-    categories: {
-      physio: 'Physiotherapist',
-      dietitian: 'Dietitian',
-      psychologist: 'Psychologist',
-      family_counselor: 'Family counsellor',
-      audiologist: 'Audiologist',
-      speech_therapist: 'Speech and language therapist',
-      nursing: 'Nurse and home care',
-      caregiver: 'Caregiver',
-      childcare: 'Childcare provider',
-    },
+    categories: CATEGORY_NAMES.en,
     modes: { home: 'At home', clinic: 'In a clinic', video: 'By video' },
     statuses: {
       open: 'Open',
