@@ -39,6 +39,7 @@ const SETTINGS = {
   mailFrom: ['MAIL_FROM', neededInProduction(text(), 'the address that mail comes from')],
   publicUrl: ['PUBLIC_URL', neededInProduction(url('https'), 'the HTTPS address at which users reach this server')],
   paymentGateway: ['PAYMENT_GATEWAY', neededInProduction(text(), 'the path of your payment gateway module')],
+  trustProxy: ['TRUST_PROXY', text()],
   logLevel: ['LOG_LEVEL', choice(['silent', 'error', 'warn', 'info', 'debug'])],
 };
 

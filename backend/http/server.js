@@ -41,6 +41,7 @@ export async function serve(ctx, { web = true, background = true } = {}) {
     loggerInstance: ctx.log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_BYTES,
+    trustProxy: ctx.settings.trustProxy,
     frameworkErrors: sendProblem,
   });
   app.decorateRequest('session', null).setErrorHandler(sendProblem);

@@ -1,0 +1,28 @@
+#!/usr/bin/env node
+// Each command loads only its own code, so that `serve` never has the trial or the test gateway in memory.
+
+const USAGE = `Usage: yanimda COMMAND
+
+  trial        Run on this machine only, with sample people and test payments
+  serve        Run in production, with settings from the environment
+  key          Print a new key for ENCRYPTION_KEYS
+  staff EMAIL  Make a staff account, with the same settings as serve`;
+
+const COMMANDS = {
+  trial: () => import('./trial.js'),
+  serve: () => import('./serve.js'),
+  key: async () => console.log((await import('../core/vault.js')).newKey()),
+  async staff(email) {
+    const [{ launch }, { addStaff }] = await Promise.all([import('./launch.js'), import('../production/staff.js')]);
+    const staff = await launch(() => addStaff(email));
+    console.log(`${staff.email} is staff, and signs in with an emailed code.`);
+  },
+};
+
+const [name = '--help', ...args] = process.argv.slice(2);
+if ([name, ...args].some((word) => ['help', '--help', '-h'].includes(word))) console.log(USAGE);
+else if (Object.hasOwn(COMMANDS, name) && args.length === COMMANDS[name].length) await COMMANDS[name](...args);
+else {
+  console.error(`Not understood: ${[name, ...args].join(' ')}\n\n${USAGE}`);
+  process.exitCode = 2;
+}

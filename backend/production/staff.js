@@ -1,0 +1,29 @@
+import { NAME_LENGTH } from '#rules/limits.js';
+import { codeRequestSchema } from '#rules/schemas/account.js';
+import { check } from '#rules/schemas/fields.js';
+import { accountChanged } from '../accounts/sessions.js';
+import { findOrCreateUser } from '../accounts/users.js';
+import { openContext } from '../core/context.js';
+import { readSettings, StartError } from '../core/settings.js';
+import { transact } from '../db/transact.js';
+
+function makeStaff(ctx, email) {
+  return transact(ctx, async (tx) => {
+    const { id, role, name } = await findOrCreateUser(tx, email);
+    if (role && role !== 'staff') {
+      throw new StartError(`${email} already has the role "${role}", which cannot change. Use another address.`);
+    }
+    const changes = { role: 'staff', name: name ?? email.slice(0, NAME_LENGTH.max) };
+    await tx.db.updateTable('users').set(changes).where('id', '=', id).execute();
+    await accountChanged(tx, id);
+    return { email };
+  });
+}
+
+/** The only way to the staff role in production: no route grants it. */
+export async function addStaff(email, env) {
+  const { value, fields } = check(codeRequestSchema, { email });
+  if (fields) throw new StartError(`"${email}" is not an email address.`);
+  const ctx = await openContext(readSettings({ production: true, env }), {});
+  return makeStaff(ctx, value.email).finally(ctx.close);
+}
