@@ -5,6 +5,7 @@ import { appointments } from './appointments/index.js';
 import { chat } from './chat/index.js';
 import { checkout } from './checkout/index.js';
 import { experts } from './experts/index.js';
+import { courses } from './courses/index.js';
 import { medications } from './medications/index.js';
 import { notifications } from './notifications/index.js';
 import { offers } from './offers/index.js';
@@ -23,6 +24,7 @@ export const FEATURES = [
   staffPanel,
   requests,
   offers,
+  courses,
   checkout,
   appointments,
   chat,

@@ -2,6 +2,7 @@
 // The texts also go out as pushes and emails, so they never name a category, service or need.
 const request = ({ requestId }) => `/requests/${requestId}`;
 const ownOffer = ({ requestId }) => `/requests/${requestId}/offer`;
+const course = ({ courseId }) => `/courses/${courseId}`;
 const visit = ({ appointmentId }) => `/appointments/${appointmentId}`;
 const thread = ({ requestId, expertId }) => `/chat/${requestId}/${expertId}`;
 const profile = () => '/my-profile';
@@ -12,12 +13,18 @@ export const NOTICES = {
   request_matched: notice('requests', () => '/feed', 'Size uygun yeni talepler var', 'There are new requests for you'),
   request_direct: notice(
     'requests',
-    ownOffer,
+    (refs) => (refs.courseId ? course : ownOffer)(refs),
     'Bir danışanınız yeniden randevu istiyor',
     'A client asks to book you again',
   ),
   request_expired: notice('offers', request, 'Talebinizin süresi doldu', 'Your request has expired'),
   offer_received: notice('offers', request, 'Yeni bir teklif aldınız', 'You have a new offer'),
+  course_answered: notice(
+    'offers',
+    course,
+    'Uzmanınız istediğiniz günler için teklif gönderdi',
+    'Your expert has answered your dates',
+  ),
   offer_revised: notice('offers', request, 'Aldığınız bir teklif güncellendi', 'An offer to you was revised'),
   offer_unpayable: notice(
     'offers',

@@ -46,15 +46,18 @@ export function offerView(ctx, row, request) {
   };
 }
 
-/** A request's offers, oldest first: all of them, or one expert's. */
-export async function offersOf(ctx, request, expertId) {
+/** The offers on some requests, oldest first: all of them, or one expert's. */
+export async function offersOnAll(ctx, requests, expertId) {
+  const byId = new Map(requests.map((request) => [request.id, request]));
   const rows = await allRows(
     ctx,
-    sql`select ${OFFER_COLUMNS} from ${OFFER_TABLES} where o.request_id = ${request.id}
+    sql`select ${OFFER_COLUMNS} from ${OFFER_TABLES} where o.request_id = any(${[...byId.keys()]})
         ${expertId ? sql`and o.expert_id = ${expertId}` : sql``} order by o.seq`,
   );
-  return rows.map((row) => offerView(ctx, row, request));
+  return rows.map((row) => offerView(ctx, row, byId.get(row.requestId)));
 }
+
+export const offersOf = (ctx, request, expertId) => offersOnAll(ctx, [request], expertId);
 
 const LISTS = { sent: sql`and o.status = 'sent'`, ended: sql`and o.status in ('declined', 'withdrawn')` };
 

@@ -45,7 +45,8 @@ function checkTerms(body, request, sender, now) {
   return listed;
 }
 
-export function sendOffer(ctx, expertId, requestId, body, replacesId = null) {
+/** `notice` replaces what the client is told, so that offers sent together are announced once. */
+export function sendOffer(ctx, expertId, requestId, body, { replacesId = null, notice } = {}) {
   return transact(ctx, async (tx) => {
     const request = await lockRequest(tx, requestId);
     const sender = await senderOf(tx, expertId, requestId);
@@ -67,7 +68,13 @@ export function sendOffer(ctx, expertId, requestId, body, replacesId = null) {
     if (!offer) throw wrongState('offer_exists');
     const refs = { requestId, offerId: offer.id };
     await notify(tx, [
-      { userId: request.clientId, kind: replacesId ? 'offer_revised' : 'offer_received', key: offer.id, refs },
+      {
+        userId: request.clientId,
+        kind: replacesId ? 'offer_revised' : 'offer_received',
+        key: offer.id,
+        refs,
+        ...notice,
+      },
     ]);
     emit(tx, [request.clientId], 'offer.new', refs);
     return offerView(tx, { ...sender, ...offer }, request);
@@ -103,6 +110,6 @@ export function withdrawOffer(ctx, expertId, offerId) {
 /** An offer never changes, so no price moves under a payer: a revision withdraws it and sends another. */
 export function reviseOffer(ctx, expertId, offerId, body) {
   return transact(ctx, async (tx) =>
-    sendOffer(tx, expertId, (await takeBack(tx, expertId, offerId, 'revise')).id, body, offerId),
+    sendOffer(tx, expertId, (await takeBack(tx, expertId, offerId, 'revise')).id, body, { replacesId: offerId }),
   );
 }

@@ -29,7 +29,12 @@ export function insertRequest(ctx, user, body, { onlyExpertId = null, courseId =
     if (!row) throw wrongState('too_many_requests');
     if (onlyExpertId) {
       await notify(tx, [
-        { userId: onlyExpertId, kind: 'request_direct', key: courseId ?? row.id, refs: { requestId: row.id } },
+        {
+          userId: onlyExpertId,
+          kind: 'request_direct',
+          key: courseId ?? row.id,
+          refs: { requestId: row.id, courseId },
+        },
       ]);
       emit(tx, [onlyExpertId], 'feed.changed');
     } else await enqueue(tx, 'requests.announce', { requestId: row.id });

@@ -13,3 +13,4 @@ export * from './requestDetail';
 export * from './chat';
 export * from './checkout';
 export * from './visitSteps';
+export * from './course';

@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { SAMPLE_ADDRESS } from '#backend/testing/server.js';
+import { assertAccessible, onScreen, shoot, shown } from './support/looks.js';
+import { openStage } from './support/stage.js';
+
+const stage = openStage();
+const button = (page, name) => page.getByRole('button', { name }).last();
+
+test('a course of ten home visits is asked for, answered on one screen and paid in one pass', async () => {
+  const { server } = stage;
+  await stage.setClock(`${new Date().getFullYear() + 1}-03-01T09:00:00+03:00`);
+  const { client, expert, request, appointment } = await server.book({ offer: { service: 'physio_session' } });
+  const days = [4, 6, 8, 10, 12, 14, 16, 18, 20, 22];
+
+  const asking = await stage.open(client, `/appointments/${appointment.id}/again`);
+  assert.equal(await asking.getByLabel('İhtiyacınız').inputValue(), request.need);
+  const day = (number) => asking.getByRole('checkbox', { name: new RegExp(`^${number} Mart`) });
+  for (const number of days) await day(number).click();
+  assert.ok(await day(24).isDisabled());
+  await assertAccessible(asking);
+  await shoot(asking, 'book-again');
+  await button(asking, '10 gün için teklif iste').click();
+  await shown(asking, 'talebinizi aldı').waitFor();
+
+  const answering = await stage.open(expert, '/feed');
+  await shown(answering, 'Size özel · 10 seans').waitFor();
+  await button(answering, 'Teklif ver').click();
+  await onScreen(answering, 'Seans planı');
+  await answering.getByRole('textbox', { name: 'Seans başına ücret' }).fill('1.200');
+  await button(answering, '9 teklifi gönder').waitFor();
+  await assertAccessible(answering);
+  await shoot(answering, 'course-answer');
+  // The earlier visit has the usual hour on 4 March.
+  await button(answering, /^4 Mart.*Saat seçin/).click();
+  await answering.getByRole('radio', { name: '16:00' }).click();
+  await shoot(answering, 'course-dates');
+  await button(answering, '10 teklifi gönder').click();
+  await shown(answering, 'Teklifleriniz gönderildi').waitFor();
+
+  const pay = button(asking, '10 seans için ₺12.000 öde');
+  await pay.waitFor();
+  await assertAccessible(asking);
+  await shoot(asking, 'course-pay');
+  await button(asking.frameLocator('iframe[title="Kart bilgileri"]'), 'Başarılı ödeme').click();
+  await pay.click();
+  await shown(asking, '10 seans için randevunuz alındı').waitFor();
+  await assertAccessible(asking);
+  await shoot(asking, 'course-booked');
+
+  const visits = (await client.get('/appointments?when=upcoming')).items.filter((visit) => visit.courseId);
+  assert.deepEqual(
+    visits.map((visit) => [visit.startsAt, visit.address]),
+    days.map((number) => [server.at(number - 1, number === 4 ? '16:00' : '14:00'), SAMPLE_ADDRESS]),
+  );
+  assert.equal((await server.charges()).filter((charge) => charge.chargedTRY === 1200).length, 10);
+});
