@@ -4,7 +4,7 @@ import { signedOut } from '../core/problem.js';
 import { sendCode, spendCode } from './codes.js';
 import { endSession, refreshSession, startSession } from './sessions.js';
 import { clearTokenCookie, cookieToken, tokenReply } from './tokenReply.js';
-import { giveConsent, updateAccount } from './update.js';
+import { giveConsent, updateAccount, withdrawConsent } from './update.js';
 import { findOrCreateUser } from './users.js';
 
 const languageOf = (request) => (/^\s*en\b/i.test(request.headers['accept-language'] ?? '') ? 'en' : 'tr');
@@ -65,5 +65,12 @@ export const routes = [
     summary: 'Consent to the processing of health data',
     body: consentSchema,
     run: (ctx, { user, body }) => giveConsent(ctx, user.id, body.kind),
+  },
+  {
+    method: 'POST',
+    path: '/me/consents/withdraw',
+    summary: 'Withdraw consent, which closes open requests',
+    body: consentSchema,
+    run: (ctx, { user, body }) => withdrawConsent(ctx, user.id, body.kind),
   },
 ];

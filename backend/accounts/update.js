@@ -3,6 +3,7 @@ import { CONSENT_VERSION } from '#rules/schemas/account.js';
 import { wrongState } from '../core/problem.js';
 import { lockUser, transact } from '../db/transact.js';
 import { emit } from '../live/hub.js';
+import { closeOpenRequests } from '../requests/end.js';
 import { accountChanged } from './sessions.js';
 import { readUser } from './users.js';
 
@@ -31,6 +32,15 @@ export function updateAccount(ctx, userId, changes) {
                 review_wanted_at = ${now}
               where user_id = ${userId} and verification <> 'pending'`.execute(tx.db);
     emit(tx, [userId], 'profile.changed');
+  });
+}
+
+/** Closes the user's open requests and stops new health data being stored. Booked visits stand. */
+export function withdrawConsent(ctx, userId, kind) {
+  return changeAccount(ctx, userId, async (tx, now) => {
+    await sql`update consents set withdrawn_at = ${now}
+              where user_id = ${userId} and kind = ${kind} and withdrawn_at is null`.execute(tx.db);
+    await closeOpenRequests(tx, userId);
   });
 }
 

@@ -49,6 +49,22 @@ function actOnOwnRequest(ctx, clientId, id, action, act) {
 export const closeRequest = (ctx, clientId, id, reason) =>
   actOnOwnRequest(ctx, clientId, id, 'close', (tx, request, status) => endRequest(tx, request, status, reason));
 
+export async function closeOpenRequests(tx, clientId) {
+  const open = await allRows(
+    tx,
+    sql`select * from requests where client_id = ${clientId} and status = 'open'
+          and greatest(expires_at, held_until) > ${new Date(tx.clock.now())} order by seq for no key update`,
+  );
+  for (const request of open) {
+    await endRequest(
+      tx,
+      request,
+      allowed(decide(REQUEST_STATES, request, 'close', 'client', tx.clock.now())),
+      'client_closed',
+    );
+  }
+}
+
 export const openToAll = (ctx, clientId, id) =>
   actOnOwnRequest(ctx, clientId, id, 'openToAll', async (tx) => {
     await sql`update requests set only_expert_id = null where id = ${id}`.execute(tx.db);

@@ -18,6 +18,15 @@ test('a request needs consent, and is its client’s alone', async () => {
   await assert.rejects((await server.client()).get(`/requests/${request.id}`), { status: 404 });
 });
 
+test('withdrawing consent closes open requests and stops new ones, and a booked visit stands', async () => {
+  const { client, appointment } = await server.book();
+  const open = await server.request(client);
+  assert.equal((await client.post('/me/consents/withdraw', { kind: 'health_data' })).healthConsent, false);
+  assert.equal((await client.get(`/requests/${open.id}`)).status, 'closed');
+  assert.equal((await client.get(`/appointments/${appointment.id}`)).status, 'confirmed');
+  await assert.rejects(server.request(client), { code: 'consent_required' });
+});
+
 test('an Idempotency-Key makes one request of a repeated call', async () => {
   const client = await server.client();
   const body = await server.request(client);
