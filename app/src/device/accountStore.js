@@ -54,9 +54,14 @@ export function accountStore(accountId) {
   return openStores.get(accountId);
 }
 
+const storedId = (key) => ({
+  get: () => AsyncStorage.getItem(key),
+  set: (accountId) => AsyncStorage.setItem(key, accountId),
+  remove: () => AsyncStorage.removeItem(key),
+});
+
 /** The id of the account that is signed in on this device. A background task starts from here. */
-export const deviceAccount = {
-  get: () => AsyncStorage.getItem(ACCOUNT_KEY),
-  set: (accountId) => AsyncStorage.setItem(ACCOUNT_KEY, accountId),
-  remove: () => AsyncStorage.removeItem(ACCOUNT_KEY),
-};
+export const deviceAccount = storedId(ACCOUNT_KEY);
+
+/** The id of an account whose sign-in the server ended, and whose store is still here. */
+export const lapsedAccount = storedId('yanimda.lapsed');

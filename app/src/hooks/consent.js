@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
-import { giveHealthConsent } from '../api/account';
+import { giveHealthConsent, withdrawHealthConsent } from '../api/account';
 
 export const ConsentContext = createContext(null);
 
@@ -8,3 +8,5 @@ export const ConsentContext = createContext(null);
 export const useHealthConsent = () => useContext(ConsentContext);
 
 export const useGiveConsent = () => useMutation({ mutationFn: giveHealthConsent });
+
+export const useWithdrawConsent = () => useMutation({ mutationFn: withdrawHealthConsent });

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { v4 as newId } from 'uuid';
 import { revise, slotAt, slotDay } from '#rules/medications/doses.js';
@@ -74,4 +74,16 @@ export function useMedicationActions() {
     setActive: (medication, active) => save(revised(medication, { active }), active),
     answer: ({ medicationId, scheduledAt }, state) => save({ medicationId, scheduledAt, state }),
   };
+}
+
+/** Tries to hand the server whatever it lacks, and resolves to whether nothing is left on the device alone. */
+export function useJournalHandover() {
+  const [, journal] = useJournal();
+  return useMutation({
+    async mutationFn() {
+      await journal.load();
+      if (journal.unsent().length) await syncJournal(journal).catch(() => {});
+      return !journal.unsent().length;
+    },
+  });
 }

@@ -1,4 +1,4 @@
-import { accountStore, deviceAccount } from '../../device/accountStore';
+import { accountStore, deviceAccount, lapsedAccount } from '../../device/accountStore';
 import { secureStorage } from '../../device/secureStorage';
 import { createStore } from '../../utils/store';
 import { ApiError } from './ApiError';
@@ -34,18 +34,27 @@ async function keepTokens({ sessionToken, refreshToken }) {
   await secureStorage.set('tokens', JSON.stringify({ sessionToken, refreshToken }));
 }
 
+/** What a lapsed sign-in left behind is for that account alone: it goes as soon as anybody else signs in. */
+async function dropLapsedAccount(nextAccountId) {
+  const lapsedId = await lapsedAccount.get();
+  if (lapsedId && lapsedId !== nextAccountId) await accountStore(lapsedId).wipe();
+  await lapsedAccount.remove();
+}
+
 /** Takes the reply of any sign-in route. */
 export async function beginSession(reply) {
   await (signIn.accountId && signIn.accountId !== reply.user.id ? endSession('server') : ending);
+  await dropLapsedAccount(reply.user.id);
   signIn = { accountId: reply.user.id };
   await Promise.all([keepTokens(reply), deviceAccount.set(reply.user.id)]);
   rememberUser(reply.user);
 }
 
-async function forgetAccount(accountId) {
+async function forgetAccount(accountId, endedBy) {
   await Promise.allSettled([deviceAccount.remove(), secureStorage.remove('tokens')]);
   await Promise.allSettled([...endListeners].map(async (listener) => listener(accountId)));
-  await accountStore(accountId).wipe();
+  // The user did not ask for this, so dose logs and drafts that never reached the server wait for their return.
+  await (endedBy === 'server' ? lapsedAccount.set(accountId) : accountStore(accountId).wipe());
 }
 
 export function endSession(endedBy) {
@@ -53,7 +62,7 @@ export function endSession(endedBy) {
   if (!accountId) return ending;
   signIn = {};
   session.set({ ready: true, user: null, endedBy });
-  const forgetting = forgetAccount(accountId);
+  const forgetting = forgetAccount(accountId, endedBy);
   ending = forgetting.catch(() => {});
   return forgetting;
 }

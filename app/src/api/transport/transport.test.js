@@ -80,3 +80,13 @@ test('stored values are encrypted, and a sign-out with no network leaves nothing
   expect(seenByCleanUp).toEqual(['ağrı', 'ilaç']);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+test('a sign-in that the server ends keeps unsynced records for that account, and for nobody else', async () => {
+  await accountStore(user.id).set('draft', 'kept');
+  await endSession('server');
+  await beginSession(tokens(2));
+  expect(await accountStore(user.id).get('draft')).toBe('kept');
+  await endSession('server');
+  await beginSession(tokens(3, { id: 'u2' }));
+  expect(await accountStore(user.id).names()).toEqual([]);
+});

@@ -41,6 +41,9 @@ export const accountTexts = {
       language: 'Dil',
       theme: 'Görünüm',
       themes: { system: 'Cihaz ayarı', light: 'Açık', dark: 'Koyu' },
+      unsyncedHint:
+        'Bazı ilaç ve doz kayıtlarınız henüz hesabınıza kaydedilemedi. Kaybetmemek için internete bağlandıktan sonra çıkış yapın.',
+      unsyncedConfirm: 'Kayıtları sil ve çıkış yap',
       signOutTitle: 'Çıkış yapılsın mı?',
       signOutHint:
         'Bu cihazdaki taslaklarınız, gönderilmemiş mesajlarınız ve hatırlatıcılarınız silinir. Hesabınıza kaydedilenler korunur.',
@@ -88,6 +91,9 @@ export const accountTexts = {
       language: 'Language',
       theme: 'Appearance',
       themes: { system: 'As the device', light: 'Light', dark: 'Dark' },
+      unsyncedHint:
+        'Some medication and dose records have not reached your account yet. To keep them, sign out once you are online.',
+      unsyncedConfirm: 'Delete them and sign out',
       signOutTitle: 'Sign out?',
       signOutHint:
         'Drafts, unsent messages and reminders on this device are removed. What is saved to your account stays.',

@@ -1,5 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { Surface } from '../../../atoms/Surface';
+import { Txt } from '../../../atoms/Txt';
 import { Page } from '../../../organisms/Page';
 
+const TOPICS = ['kept', 'seen', 'safe', 'choices'];
+
 export function PrivacyScreen() {
-  return <Page />;
+  const { t } = useTranslation();
+  return (
+    <Page>
+      {TOPICS.map((topic) => (
+        <Surface key={topic} gap="sm">
+          <Txt variant="heading" level={2}>
+            {t(`privacy.${topic}.title`)}
+          </Txt>
+          <Txt tone="inkSoft">{t(`privacy.${topic}.text`)}</Txt>
+        </Surface>
+      ))}
+    </Page>
+  );
 }

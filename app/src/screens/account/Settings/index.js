@@ -1,17 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../atoms/ActionButton';
 import { Divider } from '../../../atoms/Divider';
 import { Portrait } from '../../../atoms/Portrait';
 import { Surface } from '../../../atoms/Surface';
 import { preferences, setPreference } from '../../../device/preferences';
-import { useSignOut, useUser } from '../../../hooks/account';
+import { useUser } from '../../../hooks/account';
 import { ChoiceChips } from '../../../molecules/ChoiceChips';
 import { ListRow } from '../../../molecules/ListRow';
-import { ConfirmSheet } from '../../../organisms/ConfirmSheet';
 import { Page } from '../../../organisms/Page';
 import { useStore } from '../../../utils/store';
 import { HideNamesRow } from '../../medications/molecules/HideNamesRow';
+import { PrivacyChoices } from './molecules/PrivacyChoices';
+import { SignOutButton } from './molecules/SignOutButton';
 
 // Each language is named in itself, so that it can be found from the other.
 const LANGUAGE_OPTIONS = [
@@ -46,27 +45,6 @@ function DeviceChoices() {
   );
 }
 
-function SignOutButton() {
-  const { t } = useTranslation();
-  const signOut = useSignOut();
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <ActionButton variant="quietRed" icon="log-out" title={t('common.signOut')} onPress={() => setAsking(true)} />
-      <ConfirmSheet
-        danger
-        open={asking}
-        title={t('settings.signOutTitle')}
-        text={t('settings.signOutHint')}
-        confirmTitle={t('common.signOut')}
-        busy={signOut.isPending}
-        onConfirm={signOut.mutate}
-        onClose={() => setAsking(false)}
-      />
-    </>
-  );
-}
-
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
@@ -89,6 +67,7 @@ export function SettingsScreen({ navigation }) {
       </Surface>
       <DeviceChoices />
       {user.role === 'client' ? <HideNamesRow /> : null}
+      <PrivacyChoices onRead={() => navigation.navigate('Privacy')} />
       <SignOutButton />
     </Page>
   );
