@@ -1,5 +1,6 @@
 import { blamed, moment, pill, problemNote } from './frame.js';
 import { html } from './markup.js';
+import { suspensionCard } from './visitPages.js';
 
 function documentLinks(text, documents, whenNone) {
   if (!documents.length) return html`<p class="note pending">${whenNone}</p>`;
@@ -65,6 +66,7 @@ export function expertPage(text, data) {
       <p>${text.identityHint}</p>
       ${documentLinks(text, identities, text.noIdentity)}
     </section>
-    ${expert.categories.map((category) => categoryCard(text, data, identities, category))}`;
+    ${expert.categories.map((category) => categoryCard(text, data, identities, category))}
+    ${suspensionCard(text, expert)}`;
   return { title, path: `/staff/experts/${expert.id}`, body };
 }

@@ -17,6 +17,11 @@ export const problemNote = (text, problem) =>
 /** Ties a field to the note about it. */
 export const blamed = (problem) => Boolean(problem) && html`aria-invalid="true" aria-describedby="problem" autofocus`;
 
+const queueLinks = (text) => [
+  html`<a href="/staff">${text.queue}</a>`,
+  ...['disputes', 'payouts', 'refunds'].map((name) => html`<a href="/staff/${name}">${text.visits[name]}</a>`),
+];
+
 export function framed(text, user, { title, path, body }) {
   const other = text.otherLanguage;
   return html`<!doctype html>
@@ -35,7 +40,7 @@ export function framed(text, user, { title, path, body }) {
           <a href="${path}?language=${other.code}" lang="${other.code}">${other.name}</a>
           ${user && html`<form method="post" action="/staff/sign-out"><button class="quiet">${text.signOut}</button></form>`}
         </header>
-        <main>${body}</main>
+        <main>${user && html`<nav class="actions">${queueLinks(text)}</nav>`}${body}</main>
       </body>
     </html>`;
 }

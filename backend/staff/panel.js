@@ -18,6 +18,7 @@ import { framed } from './frame.js';
 import { codePage, emailPage, problemPage, queuePage } from './pages.js';
 import { cookieOptions, signInStaff, signOutStaff, staffSession } from './session.js';
 import { TEXTS } from './texts.js';
+import { visitDesk } from './visitDesk.js';
 
 const LANGUAGE_COOKIE = 'yanimda_staff_language';
 const POLICY = {
@@ -107,6 +108,8 @@ async function workPages(app, { ctx }) {
     reply.raw.removeHeader('content-security-policy');
     return sendDocument(ctx, request.session.user, idOf(request), reply);
   });
+
+  app.register(visitDesk, { ctx, show, submit, valid, idOf });
 
   app.post('/sign-out', async (request, reply) => {
     await signOutStaff(ctx, reply, request.session);

@@ -1,4 +1,5 @@
 import { CATEGORY_NAMES } from '#rules/categories.js';
+import { VISIT_TEXTS } from './visitTexts.js';
 
 const tr = {
   language: 'tr',
@@ -34,7 +35,20 @@ const tr = {
   failed: 'İşlem tamamlanamadı',
   statuses: { pending: 'Bekliyor', approved: 'Onaylandı', rejected: 'Reddedildi', suspended: 'Askıya alındı' },
   categories: CATEGORY_NAMES.tr,
+  categories: {
+    physio: 'Fizyoterapist',
+    dietitian: 'Diyetisyen',
+    psychologist: 'Psikolog',
+    family_counselor: 'Aile danışmanı',
+    audiologist: 'Odyolog',
+    speech_therapist: 'Dil ve konuşma terapisti',
+    nursing: 'Hemşire ve evde bakım',
+    caregiver: 'Hasta ve yaşlı bakıcısı',
+    childcare: 'Çocuk bakıcısı',
+  },
+  visits: VISIT_TEXTS.tr,
   problems: {
+    ...VISIT_TEXTS.tr.problems,
     email: 'Geçerli bir e-posta adresi yazın.',
     code: 'E-postadaki altı haneli kodu yazın.',
     wrong_code: 'Kod yanlış veya süresi dolmuş.',
@@ -86,7 +100,20 @@ const en = {
   failed: 'That did not work',
   statuses: { pending: 'Waiting', approved: 'Approved', rejected: 'Rejected', suspended: 'Suspended' },
   categories: CATEGORY_NAMES.en,
+  categories: {
+    physio: 'Physiotherapist',
+    dietitian: 'Dietitian',
+    psychologist: 'Psychologist',
+    family_counselor: 'Family counsellor',
+    audiologist: 'Audiologist',
+    speech_therapist: 'Speech and language therapist',
+    nursing: 'Nurse and home care',
+    caregiver: 'Caregiver',
+    childcare: 'Childcare provider',
+  },
+  visits: VISIT_TEXTS.en,
   problems: {
+    ...VISIT_TEXTS.en.problems,
     email: 'Enter a valid email address.',
     code: 'Enter the six-digit code from the email.',
     wrong_code: 'The code is wrong or has expired.',

@@ -4,7 +4,7 @@ import { accountChanged } from '../accounts/sessions.js';
 import { audit } from '../core/audit.js';
 import { pageOf, readCursor } from '../core/paging.js';
 import { found, notFound } from '../core/problem.js';
-import { allRows } from '../db/rows.js';
+import { allRows, firstRow } from '../db/rows.js';
 import { lockUser, transact } from '../db/transact.js';
 import { endVisit } from './outcomes.js';
 import { progressOf, visitView } from './progress.js';
@@ -36,7 +36,14 @@ export async function disputeFile(ctx, staff, id) {
   const progress = await progressOf(ctx, staff, id);
   if (!progress.disputedAt) throw notFound();
   await audit(ctx, staff, 'dispute.viewed', id);
-  return { ...progress, leastRefundTRY: leastRefund(progress) };
+  const party = sql`json_build_object('id', id, 'name', name, 'email', email)`;
+  const parties = await firstRow(
+    ctx,
+    sql`select reference, (select ${party} from users where id = a.client_id) as client,
+          (select ${party} from users where id = a.expert_id) as expert
+        from appointments a where a.id = ${id}`,
+  );
+  return { ...progress, ...parties, leastRefundTRY: leastRefund(progress) };
 }
 
 /** Refunds that the gateway has failed at least once, and that are still being retried. */

@@ -67,21 +67,23 @@ function NextSteps({ visit, onAsked, changesOnly }) {
   );
 }
 
-/** What can be done about an appointment now, and what has happened to it so far. */
+/** What can be done about an appointment now. */
 export function VisitActions({ appointment: { id, requestId, expertId } }) {
   const progress = useVisitProgress(id);
   return (
     <QueryState query={progress}>
       {(visit) => (
-        <Column gap="lg">
-          <Column gap="cards">
-            <NextSteps visit={visit} onAsked={() => openScreen('Chat', { requestId, expertId })} />
-          </Column>
-          <VisitHistory history={visit.history} />
+        <Column gap="cards">
+          <NextSteps visit={visit} onAsked={() => openScreen('Chat', { requestId, expertId })} />
         </Column>
       )}
     </QueryState>
   );
+}
+
+export function VisitPast({ appointmentId }) {
+  const { data } = useVisitProgress(appointmentId);
+  return data ? <VisitHistory history={data.history} /> : null;
 }
 
 /** Only the changes that wait for an answer, for the appointment's chat. */

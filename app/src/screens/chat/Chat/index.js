@@ -6,6 +6,7 @@ import { BlankSlate } from '../../../molecules/BlankSlate';
 import { hasUsableData, QueryState } from '../../../molecules/QueryState';
 import { useScreenTitle } from '../../../navigation/useScreenTitle';
 import { Page } from '../../../organisms/Page';
+import { VisitChanges } from '../../appointments/VisitActions';
 import { BlockedNotice } from './molecules/BlockedNotice';
 import { Composer } from './molecules/Composer';
 import { MessageList } from './molecules/MessageList';
@@ -31,7 +32,17 @@ export function ChatScreen({ route }) {
     <BlockedNotice thread={thread} />
   );
   return (
-    <Page scroll={!messages.length} centred top={<ThreadBar thread={thread} />} footer={footer}>
+    <Page
+      scroll={!messages.length}
+      centred
+      top={
+        <>
+          <ThreadBar thread={thread} />
+          {thread.appointmentId ? <VisitChanges appointmentId={thread.appointmentId} /> : null}
+        </>
+      }
+      footer={footer}
+    >
       {messages.length ? (
         <MessageList ref={list} query={query} thread={thread} messages={messages} />
       ) : (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dayOf } from '#rules/time.js';
+import { ActionButton } from '../../../atoms/ActionButton';
 import { useAppointmentList } from '../../../hooks/appointments';
 import { useOwnOffers } from '../../../hooks/offers';
 import { useFormat } from '../../../i18n/format';
@@ -71,6 +72,13 @@ export function MyJobsScreen() {
       header={
         stuck && view === 'agenda' ? (
           <Notice tone="amber" text={t('jobs.stuck', { count: stuck })} action={toOffers} />
+        ) : view === 'past' ? (
+          <ActionButton
+            variant="outline"
+            icon="wallet-outline"
+            title={t('screens.Earnings')}
+            onPress={() => openScreen('Earnings')}
+          />
         ) : null
       }
       query={query}

@@ -9,6 +9,7 @@ import { Section } from '../../../molecules/Section';
 import { Page } from '../../../organisms/Page';
 import { useLayout } from '../../../theme';
 import { pagedItems } from '../../../utils/lists';
+import { ReviewPrompt } from '../../appointments/ReviewPrompt';
 import { CategoryGrid } from '../molecules/CategoryGrid';
 import { RequestCard } from '../molecules/RequestCard';
 import { HomeHero } from './molecules/HomeHero';
@@ -53,6 +54,7 @@ export function HomeScreen({ navigation }) {
   return (
     <Page width="content">
       <HomeHero />
+      <ReviewPrompt />
       <Section title={t('home.ask')}>
         <CategoryGrid onPick={(category) => navigation.navigate('NewRequest', { category })} />
       </Section>
