@@ -64,3 +64,13 @@ export async function enlargeText(page) {
   await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
   await drawn(page);
 }
+
+/** Fails on any visible text that runs past the screen's sides. */
+export async function assertFitsWidth(page) {
+  const spilled = await page.evaluate(() =>
+    [...document.querySelectorAll('[dir=auto]')]
+      .filter((text) => text.getBoundingClientRect().right > window.innerWidth + 1)
+      .map((text) => text.textContent),
+  );
+  assert.deepEqual(spilled, []);
+}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../../atoms/ActionButton';
 import { Surface } from '../../../atoms/Surface';
 import { Column, Row } from '../../../atoms/Flex';
@@ -30,7 +31,7 @@ function OpenRequests({ requests }) {
     Array.from({ length: columns }, (_, column) => requests[row * columns + column]),
   );
   return rows.map((row) => (
-    <Row key={row[0].id} gap="cards" style={{ alignItems: 'stretch' }}>
+    <Row key={row[0].id} gap="cards" style={styles.even}>
       {row.map((request, column) => (
         <Column key={request?.id ?? column} grow>
           {request ? <RequestCard request={request} /> : null}
@@ -66,3 +67,5 @@ export function HomeScreen({ navigation }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ even: { alignItems: 'stretch' } });

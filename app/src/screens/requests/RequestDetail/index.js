@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { COMPARED_AT_MOST, OFFER_ORDERS, offerMarks, orderOffers, standingOffers } from '#rules/offerChoice.js';
 import { openActions } from '#rules/states/decide.js';
 import { REQUEST_STATES, requestStatusAt } from '#rules/states/request.js';
 import { ActionButton } from '../../../atoms/ActionButton';
 import { Column, Row } from '../../../atoms/Flex';
+import { Surface } from '../../../atoms/Surface';
 import { Txt } from '../../../atoms/Txt';
 import { useRequest } from '../../../hooks/requests';
 import { BlankSlate } from '../../../molecules/BlankSlate';
@@ -28,10 +30,10 @@ import { Timeline } from './molecules/Timeline';
 function Waiting({ request }) {
   const { t } = useTranslation();
   return (
-    <Column gap="xxs">
+    <Surface gap="xxs">
       <BlankSlate icon="timer-sand" title={t('requestDetail.reviewing')} hint={t('requestDetail.reviewingHint')} />
       {request.onlyExpertId ? null : <ReachNote request={request} />}
-    </Column>
+    </Surface>
   );
 }
 
@@ -86,7 +88,7 @@ function LoadedRequest({ query, navigation }) {
     </>
   );
   const after = (
-    <Column gap="lg" style={offers.length > 0 && { paddingTop: SPACE.sm }}>
+    <Column gap="lg" style={offers.length > 0 && styles.underOffers}>
       <EndedOffers request={request} />
       <Timeline request={request} />
       {actions.includes('close') ? <CloseRequest requestId={request.id} /> : null}
@@ -146,3 +148,5 @@ export function RequestDetailScreen({ route, navigation }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ underOffers: { paddingTop: SPACE.sm } });

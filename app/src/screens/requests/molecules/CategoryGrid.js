@@ -22,7 +22,7 @@ export function CategoryGrid({ onPick }) {
           onPress={() => onPick(category)}
           style={[styles.tile, wide ? styles.wide : styles.narrow]}
         >
-          <GlyphTile {...CATEGORY_LOOKS[category]} size={wide ? 48 : 40} />
+          <GlyphTile {...CATEGORY_LOOKS[category]} size={wide ? 48 : 36} />
           {wide ? (
             <Column gap="xxs" grow>
               <Txt variant="strong">{t(`categories.${category}`)}</Txt>
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   tile: { flexGrow: 1, alignItems: 'center' },
   wide: { flexBasis: '30%', flexDirection: 'row' },
-  narrow: { flexBasis: '30%', minWidth: textWidth(88), paddingVertical: SPACE.cards, paddingHorizontal: 0 },
+  narrow: { flexBasis: '30%', minWidth: textWidth(88), paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xxs },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Divider } from '../../../atoms/Divider';
 import { Row } from '../../../atoms/Flex';
 import { Glyph } from '../../../atoms/Glyph';
@@ -50,7 +51,7 @@ export function RequestCard({ request }) {
         note={format.dateRange(request.windowStart, request.windowEnd)}
         after={<Glyph name="chevron-right" tone="inkFaint" />}
       />
-      <Txt tone="inkSoft" numberOfLines={2} style={{ flexGrow: 1 }}>
+      <Txt tone="inkSoft" numberOfLines={2} style={styles.need}>
         {request.need}
       </Txt>
       <Divider />
@@ -58,3 +59,5 @@ export function RequestCard({ request }) {
     </Surface>
   );
 }
+
+const styles = StyleSheet.create({ need: { flexGrow: 1 } });

@@ -89,17 +89,19 @@ export function RequestForm({ start, blank, resumed, today, keepDraft }) {
   );
   return (
     <Page footer={footer} scrollRef={scroller}>
-      <Row gap="md">
-        <GlyphTile {...CATEGORY_LOOKS[category]} size={52} />
-        <Column gap="xxs" grow>
-          <Txt variant="title" level={2}>
-            {t(`categories.${category}`)}
-          </Txt>
-          <Txt variant="caption" tone="inkSoft">
-            {t(`categoryLines.${category}`)}
-          </Txt>
-        </Column>
-      </Row>
+      <Surface>
+        <Row gap="md">
+          <GlyphTile {...CATEGORY_LOOKS[category]} size={48} />
+          <Column gap="xxs" grow>
+            <Txt variant="title" level={2}>
+              {t(`categories.${category}`)}
+            </Txt>
+            <Txt variant="caption" tone="inkSoft">
+              {t(`categoryLines.${category}`)}
+            </Txt>
+          </Column>
+        </Row>
+      </Surface>
       {restored ? (
         <Notice
           icon="edit-3"
@@ -107,30 +109,28 @@ export function RequestForm({ start, blank, resumed, today, keepDraft }) {
           action={{ variant: 'outline', title: t('newRequest.startOver'), onPress: startOver }}
         />
       ) : null}
-      <Column gap="cards">
-        <Step title={t('newRequest.where')}>
-          <PlaceFields form={form} />
-          <ReachNote request={values} onCity={(city) => form.change({ city, district: undefined })} />
-        </Step>
-        <Step title={t('newRequest.what')}>
-          <TextBox
-            {...form.field('need')}
-            label={t('newRequest.need')}
-            placeholder={t(`needExamples.${category}`)}
-            rows={5}
-            hint={lengthHint}
-            error={tooLong || (missing > 0 ? undefined : form.errorOf('need'))}
-          />
-          <IconLine icon="lock" text={t('newRequest.privacy')} />
-          <IconLine icon="phone-call" tone="red" text={t('newRequest.emergency')} />
-        </Step>
-        <Step title={t('newRequest.when')}>
-          <WindowFields form={form} today={today} />
-        </Step>
-        <Step title={t('newRequest.more')}>
-          <DetailFields form={form} />
-        </Step>
-      </Column>
+      <Step title={t('newRequest.where')}>
+        <PlaceFields form={form} />
+        <ReachNote request={values} onCity={(city) => form.change({ city, district: undefined })} />
+      </Step>
+      <Step title={t('newRequest.what')}>
+        <TextBox
+          {...form.field('need')}
+          label={t('newRequest.need')}
+          placeholder={t(`needExamples.${category}`)}
+          rows={5}
+          hint={lengthHint}
+          error={tooLong || (missing > 0 ? undefined : form.errorOf('need'))}
+        />
+        <IconLine icon="lock" text={t('newRequest.privacy')} />
+        <IconLine icon="phone-call" tone="red" text={t('newRequest.emergency')} />
+      </Step>
+      <Step title={t('newRequest.when')}>
+        <WindowFields form={form} today={today} />
+      </Step>
+      <Step title={t('newRequest.more')}>
+        <DetailFields form={form} />
+      </Step>
     </Page>
   );
 }

@@ -24,7 +24,7 @@ function Line({ label, offers, mark, marks, children }) {
           {label}
         </Txt>
       ) : null}
-      <Row top>
+      <Row top gap="cards">
         {offers.map((offer) => (
           <Column key={offer.id} gap="xxs" grow role="group" aria-label={offer.expert.name}>
             {children(offer)}
@@ -77,7 +77,7 @@ export function CompareSheet({ open, offers, now, onAccept, onClose }) {
             {({ expert }) => (
               <>
                 <Portrait name={expert.name} photo={expert.photoUrl} />
-                <Txt variant="strong">{expert.name}</Txt>
+                <Txt variant="label">{expert.name}</Txt>
               </>
             )}
           </Line>

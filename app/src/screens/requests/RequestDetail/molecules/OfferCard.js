@@ -17,7 +17,7 @@ import { errorText } from '../../../../i18n';
 import { useFormat } from '../../../../i18n/format';
 import { Notice } from '../../../../molecules/Notice';
 import { RatingSummary } from '../../../../molecules/Stars';
-import { RADIUS, SPACE, useColors } from '../../../../theme';
+import { RADIUS, SIZE, SPACE, useColors } from '../../../../theme';
 import { IconLine } from '../../molecules/IconLine';
 import { placeText } from '../../molecules/placeText';
 import { textWidth } from '../../molecules/textWidth';
@@ -62,6 +62,7 @@ export function OfferCard({ offer, request, now, marks, comparison, onAccept }) 
   const navigation = useNavigation();
   const words = useOfferWords(now);
   const ids = { requestId: request.id, expertId: offer.expertId };
+  const write = () => navigation.navigate('Chat', ids);
   const earlier = request.offers.find(({ id }) => id === offer.replacesId);
   const guide = request.priceGuide?.[offer.service];
   const place = { home: placeText(request), clinic: offer.clinicAddress, video: t('requestDetail.inApp') }[offer.mode];
@@ -128,13 +129,23 @@ export function OfferCard({ offer, request, now, marks, comparison, onAccept }) 
         <Notice tone="amber" title={t('requestDetail.unpayable')} text={errorText(offer.obstacle) + why} />
       ) : null}
       <Row wrap style={styles.actions}>
-        <GlyphButton
-          icon="message-circle"
-          tone="brand"
-          fill="brandTint"
-          label={t('requestDetail.message', { name: offer.expert.name })}
-          onPress={() => navigation.navigate('Chat', ids)}
-        />
+        {offer.obstacle ? (
+          <ActionButton
+            variant="outline"
+            icon="message-circle"
+            title={t('requestDetail.write')}
+            onPress={write}
+            style={styles.accept}
+          />
+        ) : (
+          <GlyphButton
+            icon="message-circle"
+            tone="brand"
+            fill="brandTint"
+            label={`${t('requestDetail.write')}: ${offer.expert.name}`}
+            onPress={write}
+          />
+        )}
         {comparison ? (
           <Chip
             {...comparison}
@@ -145,7 +156,6 @@ export function OfferCard({ offer, request, now, marks, comparison, onAccept }) 
         ) : null}
         {onAccept ? (
           <ActionButton
-            size="small"
             title={t('requestDetail.accept')}
             label={words.accept(offer)}
             onPress={onAccept}
@@ -164,5 +174,5 @@ const styles = StyleSheet.create({
   price: { alignItems: 'flex-end', maxWidth: '100%' },
   message: { padding: SPACE.md, borderRadius: RADIUS.tile, borderTopLeftRadius: SPACE.xxs, flexShrink: 0 },
   actions: { marginTop: 'auto' },
-  accept: { flexGrow: 1 },
+  accept: { flexGrow: 1, minHeight: SIZE.touch, paddingHorizontal: SPACE.md },
 });

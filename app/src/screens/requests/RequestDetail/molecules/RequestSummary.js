@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../../../atoms/ActionButton';
 import { Column, Row } from '../../../../atoms/Flex';
 import { Glyph } from '../../../../atoms/Glyph';
@@ -35,7 +36,7 @@ export function RequestSummary({ request, brief }) {
         aria-expanded={unfolded}
         onPress={() => setChoice(!unfolded)}
         after={<Glyph name={unfolded ? 'chevron-up' : 'chevron-down'} tone="inkFaint" />}
-        style={{ paddingVertical: 0 }}
+        style={styles.head}
       />
       {unfolded ? (
         <Column>
@@ -62,3 +63,5 @@ export function RequestSummary({ request, brief }) {
     </Surface>
   );
 }
+
+const styles = StyleSheet.create({ head: { paddingVertical: 0 } });
