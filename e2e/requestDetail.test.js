@@ -26,7 +26,10 @@ const untilOrder = (page, names) =>
 
 test('acceptance check 5: an offer of 1,500 reaches the client live, with a notification', async () => {
   const expert = await stage.server.expert({ name: 'Elif Demir' });
-  const { client, request, page } = await openRequest({ windowStart: dayOf(stage.server.at(3, '12:00')) });
+  const { client, request, page } = await openRequest({
+    windowStart: dayOf(stage.server.at(3, '12:00')),
+    preferredTimes: ['afternoon'],
+  });
   await shown(page, 'Uzmanlar talebinizi inceliyor').waitFor();
   await assertAccessible(page);
   await shoot(page, 'request-waiting');

@@ -11,6 +11,7 @@ import { useNextAppointment } from '../../../../hooks/appointments';
 import { useFormat } from '../../../../i18n/format';
 import { openScreen } from '../../../../navigation/routes';
 import { RADIUS, SPACE, useColors } from '../../../../theme';
+import { wordsFrom } from '../../molecules/textWidth';
 
 function NextVisit({ visit }) {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ function NextVisit({ visit }) {
       style={[styles.visit, { backgroundColor: colors.card }]}
     >
       <Portrait name={visit.expert.name} photo={visit.expert.photoUrl} />
-      <Column gap="xxs" grow>
+      <Column gap="xxs" style={styles.words}>
         <Txt variant="label" tone="brand">
           {t('home.nextVisit')}
         </Txt>
@@ -66,5 +67,13 @@ const styles = StyleSheet.create({
   circle: { position: 'absolute', borderRadius: RADIUS.round, backgroundColor: 'rgba(255, 255, 255, 0.07)' },
   upper: { width: 180, height: 180, top: -70, right: -50 },
   lower: { width: 120, height: 120, bottom: -60, right: -20 },
-  visit: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.tile },
+  words: wordsFrom(110),
+  visit: {
+    flexWrap: 'wrap',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: RADIUS.tile,
+  },
 });

@@ -11,7 +11,7 @@ import { useFormat } from '../../../../i18n/format';
 import { ChoiceChips } from '../../../../molecules/ChoiceChips';
 import { DayGrid } from '../../../../organisms/DayGrid';
 import { PickerField } from '../../../../organisms/PickerSheet';
-import { textWidth } from '../../molecules/textWidth';
+import { wordsFrom } from '../../molecules/textWidth';
 import { ModeCards } from './ModeCards';
 
 const optionsOf = (values, t, group) => values.map((value) => ({ value, label: t(`${group}.${value}`) }));
@@ -113,4 +113,4 @@ export function DetailFields({ form }) {
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(140) } });
+const styles = StyleSheet.create({ half: wordsFrom(140) });

@@ -8,7 +8,7 @@ import { Tappable } from '../../../../atoms/Tappable';
 import { Txt } from '../../../../atoms/Txt';
 import { MODE_ICONS } from '../../../../constants/looks';
 import { RADIUS, SPACE, useColors } from '../../../../theme';
-import { textWidth } from '../../molecules/textWidth';
+import { wordsFrom } from '../../molecules/textWidth';
 
 /** On a phone the first two stand side by side as equals, and a third goes under them. */
 export function ModeCards({ category, value, onChange, error }) {
@@ -56,9 +56,7 @@ export function ModeCards({ category, value, onChange, error }) {
 const styles = StyleSheet.create({
   cards: { alignItems: 'stretch' },
   card: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: textWidth(150),
+    ...wordsFrom(140),
     gap: SPACE.xs,
     padding: SPACE.cards,
     borderWidth: 1.5,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { NEED_LENGTH } from '#rules/limits.js';
 import { resumedDraft } from '#rules/requestDraft.js';
 import { requestSchema } from '#rules/schemas/request.js';
@@ -19,6 +20,7 @@ import { Notice } from '../../../../molecules/Notice';
 import { Page } from '../../../../organisms/Page';
 import { IconLine } from '../../molecules/IconLine';
 import { ReachNote } from '../../molecules/ReachNote';
+import { wordsFrom } from '../../molecules/textWidth';
 import { DetailFields, PlaceFields, WindowFields } from './Fields';
 
 function Step({ title, children }) {
@@ -90,9 +92,9 @@ export function RequestForm({ start, blank, resumed, today, keepDraft }) {
   return (
     <Page footer={footer} scrollRef={scroller}>
       <Surface>
-        <Row gap="md">
+        <Row wrap gap="md">
           <GlyphTile {...CATEGORY_LOOKS[category]} size={48} />
-          <Column gap="xxs" grow>
+          <Column gap="xxs" style={styles.words}>
             <Txt variant="title" level={2}>
               {t(`categories.${category}`)}
             </Txt>
@@ -134,3 +136,5 @@ export function RequestForm({ start, blank, resumed, today, keepDraft }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ words: wordsFrom(140) });

@@ -20,7 +20,7 @@ import { RatingSummary } from '../../../../molecules/Stars';
 import { RADIUS, SIZE, SPACE, useColors } from '../../../../theme';
 import { IconLine } from '../../molecules/IconLine';
 import { placeText } from '../../molecules/placeText';
-import { textWidth } from '../../molecules/textWidth';
+import { wordsFrom } from '../../molecules/textWidth';
 import { useOfferWords } from './offerWords';
 import { PriceBar } from './PriceBar';
 
@@ -35,7 +35,7 @@ function Sender({ expert, onPress }) {
   return (
     <Tappable onPress={onPress} style={styles.sender}>
       <Portrait name={expert.name} photo={expert.photoUrl} size={48} />
-      <Column gap="xxs" grow>
+      <Column gap="xxs" style={styles.words}>
         <Txt variant="heading">{expert.name}</Txt>
         <Row wrap style={styles.standing}>
           <RatingSummary average={expert.ratingAvg} count={expert.ratingCount} />
@@ -82,7 +82,7 @@ export function OfferCard({ offer, request, now, marks, comparison, onAccept }) 
       ) : null}
       <Divider />
       <Row top wrap spread gap="md">
-        <Column gap="xxs" style={styles.service}>
+        <Column gap="xxs" style={styles.words}>
           <Txt variant="strong">{words.service(offer)}</Txt>
           <Txt variant="caption" tone="inkSoft">
             {format.duration(offer.durationMin)}
@@ -168,9 +168,9 @@ export function OfferCard({ offer, request, now, marks, comparison, onAccept }) 
 }
 
 const styles = StyleSheet.create({
-  sender: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  sender: { flexWrap: 'wrap', flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   standing: { rowGap: SPACE.xxs },
-  service: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(130) },
+  words: wordsFrom(130),
   price: { alignItems: 'flex-end', maxWidth: '100%' },
   message: { padding: SPACE.md, borderRadius: RADIUS.tile, borderTopLeftRadius: SPACE.xxs, flexShrink: 0 },
   actions: { marginTop: 'auto' },
