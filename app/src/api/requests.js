@@ -1,6 +1,6 @@
 import { api } from './transport';
 
-export const fetchRequests = ({ status, cursor }) => api.get('/requests', { status, cursor });
+export const fetchOwnRequests = ({ status, cursor }) => api.get('/requests', { status, cursor });
 
 export const fetchRequest = (id) => api.get(`/requests/${encodeURIComponent(id)}`);
 

@@ -20,7 +20,7 @@ export const requestsFeature = {
 
 /** The client's own requests, newest first. `status` may be `open`. */
 export const useOwnRequests = (status) =>
-  useInfiniteQuery(pagedQuery(requestKeys.list(status), (cursor) => requests.fetchRequests({ status, cursor })));
+  useInfiniteQuery(pagedQuery(requestKeys.list(status), (cursor) => requests.fetchOwnRequests({ status, cursor })));
 
 /** One request with its `offers`. Without an id nothing is fetched. */
 export const useRequest = (id) =>
