@@ -9,6 +9,7 @@ import { courses } from './courses/index.js';
 import { medications } from './medications/index.js';
 import { notifications } from './notifications/index.js';
 import { offers } from './offers/index.js';
+import { reports } from './reports/index.js';
 import { requests } from './requests/index.js';
 import { staffPanel } from './staff/index.js';
 import { visits } from './visits/index.js';
@@ -28,6 +29,7 @@ export const FEATURES = [
   checkout,
   appointments,
   chat,
+  reports,
   visits,
   medications,
 ];

@@ -84,7 +84,7 @@ test('two people chat, lose the network, restart and catch up; then one reports 
   await shoot(again, 'chat');
 
   await press(again, 'Sohbeti şikâyet et');
-  await again.getByRole('textbox', { name: 'Ne oldu?' }).fill('Uygulama dışında ödeme istedi.');
+  await again.getByRole('textbox', { name: 'Şikâyet nedeniniz' }).fill('Uygulama dışında ödeme istedi.');
   await press(again, 'Şikâyeti gönder');
   await shown(again, 'Şikâyetiniz alındı').waitFor();
 

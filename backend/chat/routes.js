@@ -1,6 +1,5 @@
-import { chatReportSchema } from '#rules/schemas/chat.js';
 import { pageQuery } from '../core/paging.js';
-import { reportThread, setBlock } from './safety.js';
+import { setBlock } from './blocks.js';
 import { listThreads, readHistory } from './threads.js';
 
 const THREAD = '/requests/:requestId/threads/:expertId';
@@ -35,14 +34,5 @@ export const chatRoutes = [
     summary: 'Lift my block on the other person in a thread',
     access,
     run: (ctx, { user, params }) => setBlock(ctx, user, params, false),
-  },
-  {
-    method: 'POST',
-    path: `${THREAD}/report`,
-    summary: 'Report a thread to staff',
-    access,
-    body: chatReportSchema,
-    creates: true,
-    run: (ctx, { user, params, body }) => reportThread(ctx, user, params, body),
   },
 ];

@@ -51,13 +51,14 @@ export async function publicProfile(ctx, id) {
   };
 }
 
-export async function reviewsOf(ctx, id, { cursor, limit }) {
+export async function reviewsOf(ctx, user, id, { cursor, limit }) {
   found(await firstRow(ctx, sql`select 1 ${listed(id)}`));
   const rows = await allRows(
     ctx,
     sql`select r.id, r.seq, r.rating, r.text_sealed, r.created_at, u.name
         from reviews r left join users u on u.id = r.client_id
         where r.expert_id = ${id} and r.hidden_at is null and r.seq < ${seqBefore(cursor)}
+          and not exists (select from reports where review_id = r.id and reporter_id = ${user.id})
         order by r.seq desc limit ${limit + 1}`,
   );
   return pageOf(rows, limit, bySeq, (row) => ({

@@ -74,7 +74,7 @@ const browsingRoutes = [
     path: '/experts/:id/reviews',
     summary: 'An expert’s reviews, newest first',
     query: pageQuery,
-    run: (ctx, { params, query }) => reviewsOf(ctx, params.id, query),
+    run: (ctx, { user, params, query }) => reviewsOf(ctx, user, params.id, query),
   },
   {
     method: 'GET',

@@ -11,5 +11,3 @@ export const messageSchema = draftSchema.shape({
 });
 
 export const receiptSchema = record({ id: recordId().required() });
-
-export const chatReportSchema = record({ reason: boundedText({ max: 1000 }).required() });

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { fetchHistory, fetchThreads, reportThread, setBlocked } from '../api/chat';
+import { fetchHistory, fetchThreads, setBlocked } from '../api/chat';
 import { dropMessage, outbox, queueMessage, requeueMessage } from '../api/outbox';
 import { sendFrame } from '../api/transport/socket';
 import { pagedItems } from '../utils/lists';
@@ -79,5 +79,3 @@ export function useBlocking(address) {
     onSuccess: () => queryClient.invalidateQueries({ queryKey: chatKeys.all }),
   });
 }
-
-export const useReporting = (address) => useMutation({ mutationFn: (body) => reportThread(address, body) });

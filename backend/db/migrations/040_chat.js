@@ -36,17 +36,4 @@ export const up = (db) =>
       created_at timestamptz not null,
       primary key (blocker_id, blocked_id)
     );
-
-    create table chat_reports (
-      id uuid primary key default gen_random_uuid(),
-      seq bigint generated always as identity,
-      request_id uuid not null references requests on delete cascade,
-      expert_id uuid not null references users,
-      reporter_id uuid not null references users,
-      reported_id uuid not null references users,
-      reason_sealed text not null,
-      created_at timestamptz not null,
-      resolved_at timestamptz
-    );
-    create index on chat_reports (seq) where resolved_at is null;
   `.execute(db);

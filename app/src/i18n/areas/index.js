@@ -15,3 +15,4 @@ export * from './chat';
 export * from './checkout';
 export * from './visitSteps';
 export * from './course';
+export * from './reports';

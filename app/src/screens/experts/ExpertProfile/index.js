@@ -18,6 +18,7 @@ import { ExpertIdentity } from '../molecules/ExpertIdentity';
 import { ListedPrices } from './molecules/ListedPrices';
 import { OfferBar } from './molecules/OfferBar';
 import { RatingSpread } from './molecules/RatingSpread';
+import { ReportButton } from '../../reports/ReportButton';
 
 function Details({ expert }) {
   const { t } = useTranslation();
@@ -58,7 +59,10 @@ function Review({ review }) {
     <Surface gap="sm">
       <Row spread wrap>
         <Stars rating={review.rating} />
-        <Txt variant="caption" tone="inkSoft">{`${review.author} · ${format.date(review.createdAt)}`}</Txt>
+        <Row gap="xs">
+          <Txt variant="caption" tone="inkSoft">{`${review.author} · ${format.date(review.createdAt)}`}</Txt>
+          <ReportButton key={review.id} subject={{ reviewId: review.id }} />
+        </Row>
       </Row>
       {review.text ? <Txt>{review.text}</Txt> : null}
     </Surface>

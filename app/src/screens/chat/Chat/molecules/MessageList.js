@@ -5,7 +5,7 @@ import { ActionButton } from '../../../../atoms/ActionButton';
 import { Txt } from '../../../../atoms/Txt';
 import { useFormat } from '../../../../i18n/format';
 import { SCROLLER } from '../../../../organisms/scroller';
-import { SIZE, SPACE, useLayout } from '../../../../theme';
+import { SIZE, SPACE, useColors, useLayout } from '../../../../theme';
 import { Bubble } from './Bubble';
 
 const daySent = (message) => message && dayOf(millis(message.sentAt));
@@ -14,6 +14,7 @@ const daySent = (message) => message && dayOf(millis(message.sentAt));
 export function MessageList({ ref, query, thread, messages }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const colors = useColors();
   const { gutter } = useLayout();
   const loadOlder = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
 
@@ -42,12 +43,15 @@ export function MessageList({ ref, query, thread, messages }) {
       renderItem={renderItem}
       ListFooterComponent={older}
       onEndReached={() => query.isFetchNextPageError || loadOlder()}
+      style={[styles.list, { borderColor: colors.hairline }]}
       contentContainerStyle={[styles.lane, { maxWidth: SIZE.reading + 2 * gutter, paddingHorizontal: gutter }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // Upside down, the bottom edge is the one under the thread's buttons.
+  list: { borderBottomWidth: 1, marginTop: SPACE.sm },
   lane: { width: '100%', alignSelf: 'center', paddingVertical: SPACE.md },
   day: { paddingVertical: SPACE.md },
 });

@@ -1,42 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { chatReportSchema } from '#rules/schemas/chat.js';
 import { ActionButton } from '../../../../atoms/ActionButton';
 import { Row } from '../../../../atoms/Flex';
 import { GlyphButton } from '../../../../atoms/GlyphButton';
-import { TextBox } from '../../../../atoms/TextBox';
 import { useUser } from '../../../../hooks/account';
-import { useBlocking, useReporting } from '../../../../hooks/chat';
-import { useForm } from '../../../../hooks/form';
+import { useBlocking } from '../../../../hooks/chat';
 import { openScreen } from '../../../../navigation/routes';
 import { ConfirmSheet } from '../../../../organisms/ConfirmSheet';
-import { showToast } from '../../../../utils/toast';
-
-function ReportSheet({ thread, open, onClose }) {
-  const { t } = useTranslation();
-  const form = useForm(chatReportSchema, { reason: '' });
-  const reporting = useReporting(thread);
-  async function report(body) {
-    await reporting.mutateAsync(body);
-    form.reset();
-    onClose();
-    showToast(t('chat.reported'));
-  }
-  return (
-    <ConfirmSheet
-      open={open}
-      title={t('chat.report')}
-      text={t('chat.reportText')}
-      confirmTitle={t('chat.reportConfirm')}
-      busy={form.busy}
-      error={reporting.error}
-      onConfirm={() => form.submit(report)}
-      onClose={onClose}
-    >
-      <TextBox {...form.field('reason')} label={t('chat.reason')} rows={3} />
-    </ConfirmSheet>
-  );
-}
+import { ReportButton } from '../../../reports/ReportButton';
 
 function BlockSheet({ thread, open, onClose }) {
   const { t } = useTranslation();
@@ -60,9 +31,8 @@ function BlockSheet({ thread, open, onClose }) {
 export function ThreadBar({ thread }) {
   const { t } = useTranslation();
   const { role } = useUser();
-  const [sheet, setSheet] = useState(null);
+  const [asking, setAsking] = useState(false);
   const { requestId, appointmentId } = thread;
-  const close = () => setSheet(null);
   const openSubject = () =>
     appointmentId
       ? openScreen('AppointmentDetail', { appointmentId })
@@ -77,13 +47,12 @@ export function ThreadBar({ thread }) {
         onPress={openSubject}
       />
       <Row gap="xxs">
-        <GlyphButton icon="flag" label={t('chat.report')} onPress={() => setSheet('report')} />
+        <ReportButton subject={thread} />
         {thread.blockedByMe ? null : (
-          <GlyphButton icon="slash" label={t('chat.block')} onPress={() => setSheet('block')} />
+          <GlyphButton icon="slash" label={t('chat.block')} onPress={() => setAsking(true)} />
         )}
       </Row>
-      <ReportSheet thread={thread} open={sheet === 'report'} onClose={close} />
-      <BlockSheet thread={thread} open={sheet === 'block'} onClose={close} />
+      <BlockSheet thread={thread} open={asking} onClose={() => setAsking(false)} />
     </Row>
   );
 }

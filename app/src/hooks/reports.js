@@ -1,0 +1,11 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { fileReport } from '../api/reports';
+
+export function useReporting(subject) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => fileReport(subject, body),
+    // A review is no longer shown to the one who reported it.
+    onSuccess: () => subject.reviewId && queryClient.invalidateQueries({ queryKey: ['experts'] }),
+  });
+}

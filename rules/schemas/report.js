@@ -1,0 +1,5 @@
+import { boundedText, choice, record } from './fields.js';
+
+export const reportSchema = record({ reason: boundedText({ max: 1000 }).required() });
+
+export const reportOutcomeSchema = record({ outcome: choice(['closed', 'review_hidden']).required() });
