@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, before, test } from 'node:test';
+import WebSocket from 'ws';
 import { SOCKET_LIMITS } from '../live/socket.js';
 import { startTestServer } from '../testing/server.js';
 import { postMessage } from './post.js';
@@ -183,4 +184,10 @@ test('a socket closes on an oversized frame, on a flood and at sign-out', async 
   const closing = closeCode(await client.socket());
   await client.post('/auth/sign-out', { refreshToken: client.refreshToken });
   assert.equal(await closing, 4401);
+});
+
+test('a phone with a stale token is told so by the close code', async () => {
+  const headers = { authorization: 'Bearer stale' };
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/api/v1/socket`, ['yanimda'], { headers });
+  assert.equal(await closeCode({ socket }), 4401);
 });
