@@ -1,25 +1,17 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { MINUTE, SECOND } from '#rules/time.js';
 import { callApi } from '../testing/actor.js';
 import { startTestServer } from '../testing/server.js';
+import { startSmtp } from '../testing/smtp.js';
 
-const inbox = [];
-const smtp = new SMTPServer({
-  authOptional: true,
-  disabledCommands: ['STARTTLS'],
-  onRcptTo: ({ address }, _session, done) => done(address.startsWith('down@') ? new Error('unavailable') : null),
-  onData: (stream, _session, done) => simpleParser(stream).then((mail) => done(null, void inbox.push(mail))),
-});
-await once(smtp.listen(0, '127.0.0.1'), 'listening');
+const { inbox, url: SMTP_URL, close: closeSmtp } = await startSmtp((address) => address.startsWith('down@'));
 const server = await startTestServer({
-  env: { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`, LOG_LEVEL: 'error' },
+  env: { SMTP_URL, LOG_LEVEL: 'error' },
 });
 await server.setClock(Date.now());
-after(() => server.close().then(() => smtp.close()));
+after(() => server.close().then(closeSmtp));
 
 const post = (path, body) => callApi(server.url, 'POST', path, { body });
 const verify = (email, code) => post('/auth/otp/verify', { email, code });

@@ -1,21 +1,24 @@
 import { sql } from 'kysely';
 import { allRows } from '../db/rows.js';
 import { emit } from '../live/hub.js';
+import { MAILED_KINDS } from './mail.js';
 
 /** Stores `{ userId, kind, key, refs }` notices and announces them. A kind and key reach a user once, however often sent. */
 export async function notify(ctx, notices) {
   if (!notices.length) return;
+  const now = new Date(ctx.clock.now());
   const rows = notices.map(({ userId, kind, key, refs = {} }) => ({
     user_id: userId,
     kind,
     key: `${kind}:${key}`,
     refs,
+    mail_at: MAILED_KINDS.has(kind) ? now : null,
   }));
   const stored = await allRows(
     ctx,
-    sql`insert into notifications (user_id, kind, event_key, refs, created_at)
-        select *, ${new Date(ctx.clock.now())}::timestamptz
-        from jsonb_to_recordset(${JSON.stringify(rows)}) as n (user_id uuid, kind text, key text, refs jsonb)
+    sql`insert into notifications (user_id, kind, event_key, refs, mail_at, created_at)
+        select *, ${now}::timestamptz from jsonb_to_recordset(${JSON.stringify(rows)})
+          as n (user_id uuid, kind text, key text, refs jsonb, mail_at timestamptz)
         on conflict do nothing returning id, user_id, kind, refs`,
   );
   for (const { userId, ...notice } of stored) emit(ctx, [userId], 'notification.new', notice);
