@@ -1,4 +1,5 @@
 // The one file that reads the environment.
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { check, choice, cleanedText, ifPresent, record, wholeNumber } from '#rules/schemas/fields.js';
 
@@ -12,6 +13,8 @@ const url = (...protocols) =>
     `must be a URL that starts with ${protocols.map((each) => `${each}://`).join(' or ')}`,
     ifPresent((value) => URL.canParse(value) && protocols.includes(new URL(value).protocol.slice(0, -1))),
   );
+
+const isProxy = (entry) => entry.trim() === 'loopback' || isIP(entry.trim().replace(/\/\d{1,3}$/, '')) > 0;
 
 const neededInProduction = (schema, what) =>
   schema.when('$production', { is: true, then: (inner) => inner.required(`is missing: ${what}`) });
@@ -39,7 +42,14 @@ const SETTINGS = {
   mailFrom: ['MAIL_FROM', neededInProduction(text(), 'the address that mail comes from')],
   publicUrl: ['PUBLIC_URL', neededInProduction(url('https'), 'the HTTPS address at which users reach this server')],
   paymentGateway: ['PAYMENT_GATEWAY', neededInProduction(text(), 'the path of your payment gateway module')],
-  trustProxy: ['TRUST_PROXY', text()],
+  trustProxy: [
+    'TRUST_PROXY',
+    text().test(
+      'proxies',
+      'must be loopback, IP addresses or CIDR ranges, with commas between',
+      ifPresent((list) => list.split(',').every(isProxy)),
+    ),
+  ],
   logLevel: ['LOG_LEVEL', choice(['silent', 'error', 'warn', 'info', 'debug'])],
 };
 

@@ -85,11 +85,12 @@ test('a wrong command gets the usage', () => {
   }
 });
 
-test('a plain HTTP address and a gateway that cannot work are refused by name', async () => {
+test('settings and gateways that cannot work are refused by name', async () => {
   const testGateway = fileURLToPath(new URL('../adapters/payment/testGateway/index.js', import.meta.url));
   const half = gatewayModule('half', 'export default () => ({ charge() {}, lookup() {} });');
   for (const [change, message] of [
     [{ PUBLIC_URL: 'http://yanimda.example' }, /PUBLIC_URL must be a URL that starts with https/],
+    [{ TRUST_PROXY: '10.0.0.0/8, true' }, /TRUST_PROXY must be/],
     [{ PAYMENT_GATEWAY: join(folder, 'absent.mjs') }, /PAYMENT_GATEWAY .* cannot be loaded/],
     [{ PAYMENT_GATEWAY: testGateway }, /default export/],
     [{ PAYMENT_GATEWAY: half }, /lacks refund, verifyCallback, cardFormUrl/],

@@ -22,7 +22,7 @@ export const PEOPLE = [
   expert('physio-1', 'Elif', 'physio', 1800, [5, 5, 4, 5, 5], 'Diz ve kalça protezi sonrası rehabilitasyonda 11 yıllık deneyimim var. Evde ve klinikte çalışıyorum.', { lateRefundPercent: 100 }),
   { id: 'staff', role: 'staff', name: 'Deniz Örnek' },
   expert('physio-2', 'Murat', 'physio', 1500, [5, 4, 4], 'Yaşlılarda denge, yürüme ve düşmeyi önleme üzerine çalışıyorum. Gerekli malzemeyi yanımda getiririm.', { cities: BIG_CITIES }),
-  expert('physio-3', 'Selin', 'physio', 1300, [], 'Manuel terapi ve ortopedik rehabilitasyon uyguluyorum. Kliniğimin girişi tekerlekli sandalyeye uygundur.', { cities: ['İstanbul', 'Kocaeli'], lateRefundPercent: 0 }),
+  expert('physio-3', 'Selin', 'physio', 1600, [], 'Manuel terapi ve ortopedik rehabilitasyon uyguluyorum. Kliniğimin girişi tekerlekli sandalyeye uygundur.', { cities: ['İstanbul', 'Kocaeli'], lateRefundPercent: 0 }),
   expert('dietitian', 'Zeynep', 'dietitian', 1400, [5, 5, 4], 'Diyabet ve gebelikte, evinizin mutfağına uyan beslenme planları hazırlıyorum.'),
   expert('psychologist', 'Can', 'psychologist', 2400, [5, 5], 'Yetişkin ve ergenlerle kaygı, yas ve uyku sorunları üzerine çalışıyorum.'),
   expert('family-counselor', 'Gül', 'family_counselor', 1800, [4, 5], 'Çiftlere ve ebeveynlere iletişim ve ayrılık süreçlerinde eşlik ediyorum.'),
@@ -56,5 +56,5 @@ export const SAMPLE_REQUEST = {
 export const SAMPLE_OFFERS = [
   { by: 'physio-1', priceTRY: 1800, mode: 'home', inDays: 2, time: '10:00', message: 'Geçmiş olsun. İlk seansta dizin hareket açıklığına bakar, evde yapabileceği bir program bırakırım.' },
   { by: 'physio-2', priceTRY: 1400, mode: 'home', inDays: 3, time: '14:00', message: 'Merhaba, o gün Kadıköy’deyim. Merdiven çalışmasını kendi apartmanınızda yapabiliriz.' },
-  { by: 'physio-3', priceTRY: 1300, mode: 'clinic', inDays: 2, time: '16:00', message: 'Anneniz gelebilirse klinikte paralel bar ve bisikletle çalışabiliriz. Girişte basamak yok.' },
+  { by: 'physio-3', priceTRY: 1600, mode: 'clinic', inDays: 2, time: '16:00', message: 'Anneniz gelebilirse klinikte paralel bar ve bisikletle çalışabiliriz. Girişte basamak yok.' },
 ];
