@@ -30,7 +30,7 @@ async function assertTopToBottom(page, texts) {
 }
 
 async function bookedThread() {
-  const { client, expert, request } = await stage.server.book();
+  const { client, expert, request, appointment } = await stage.server.book();
   const fromExpert = (body, changeId) =>
     postMessage(stage.server.ctx, {
       id: randomUUID(),
@@ -41,7 +41,7 @@ async function bookedThread() {
       changeId,
     });
   const history = () => expert.get(`/requests/${request.id}/threads/${expert.id}/messages`);
-  return { client, expert, fromExpert, history, path: `/chat/${request.id}/${expert.id}` };
+  return { client, expert, appointment, fromExpert, history, path: `/chat/${request.id}/${expert.id}` };
 }
 
 test('two people chat, lose the network, restart and catch up; then one reports and blocks', async () => {
@@ -136,3 +136,39 @@ test(
     await page.getByRole('textbox', { name: /E-posta/ }).waitFor();
   },
 );
+
+test('an expert reports a review, and staff read a reported chat and take the review down', async () => {
+  const { server } = stage;
+  const { client, expert, appointment, fromExpert } = await bookedThread();
+  await fromExpert('Elden <b>ödeyin</b>');
+  await client.post(`/requests/${appointment.requestId}/threads/${expert.id}/report`, { reason: 'Nakit istedi' });
+  await stage.setClock(appointment.endsAt);
+  await expert.post(`/appointments/${appointment.id}/complete`);
+  await client.post(`/appointments/${appointment.id}/review`, { rating: 1, text: 'Kaba bir yorum' });
+
+  const page = await stage.open(expert, `/experts/${expert.id}`);
+  await shown(page, 'Kaba bir yorum').scrollIntoViewIfNeeded();
+  await shoot(page, 'review');
+  await press(page, 'Değerlendirmeyi şikâyet et');
+  await page.getByRole('textbox', { name: 'Şikâyet nedeniniz' }).fill('Hakaret içeriyor');
+  await shoot(page, 'review-report');
+  await press(page, 'Şikâyeti gönder');
+  await shown(page, 'Şikâyetiniz alındı').waitFor();
+  await shown(page, 'Kaba bir yorum').waitFor({ state: 'hidden' });
+
+  const form = { email: (await server.staff()).email, code: '000000' };
+  await page.request.post('/staff/code', { form, headers: { origin: server.url } });
+  await page.goto('/staff/reports');
+  await page
+    .getByRole('link', { name: /^Sohbet:/ })
+    .last()
+    .click();
+  await shown(page, 'Elden <b>ödeyin</b>').waitFor();
+  await assertAccessible(page);
+  await shoot(page, 'staff-report');
+  await press(page, 'Şikâyeti kapat');
+  await page.getByRole('link', { name: /^Değerlendirme:/ }).click();
+  await press(page, 'Değerlendirmeyi yayından kaldır');
+  await onScreen(page, 'Şikâyetler');
+  assert.equal((await client.get(`/experts/${expert.id}`)).ratingCount, 0);
+});

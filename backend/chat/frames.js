@@ -2,7 +2,7 @@ import { messageSchema, receiptSchema } from '#rules/schemas/chat.js';
 import { record } from '#rules/schemas/fields.js';
 import { wrongState } from '../core/problem.js';
 import { postMessage } from './post.js';
-import { markAllDelivered, markDelivered, markRead } from './receipts.js';
+import { noteAllDeliveries, noteDelivery, noteReading } from './receipts.js';
 
 export const chatFrames = {
   'message.send': {
@@ -13,7 +13,7 @@ export const chatFrames = {
       peer.send('message.stored', await postMessage(ctx, { ...data, senderId: user.id }));
     },
   },
-  'message.delivered': { schema: receiptSchema, run: (ctx, { user, data }) => markDelivered(ctx, user, data.id) },
-  'message.read': { schema: receiptSchema, run: (ctx, { user, data }) => markRead(ctx, user, data.id) },
-  'message.caughtUp': { schema: record({}), run: (ctx, { user }) => markAllDelivered(ctx, user) },
+  'message.delivered': { schema: receiptSchema, run: (ctx, { user, data }) => noteDelivery(ctx, user, data.id) },
+  'message.read': { schema: receiptSchema, run: (ctx, { user, data }) => noteReading(ctx, user, data.id) },
+  'message.caughtUp': { schema: record({}), run: (ctx, { user }) => noteAllDeliveries(ctx, user) },
 };

@@ -17,7 +17,7 @@ async function receivedMessage(tx, user, id) {
 const unreadIn = ({ recipientId, requestId, expertId }) =>
   sql`recipient_id = ${recipientId} and request_id = ${requestId} and expert_id = ${expertId} and read_at is null`;
 
-export function markDelivered(ctx, user, id) {
+export function noteDelivery(ctx, user, id) {
   return transact(ctx, async (tx) => {
     const message = await receivedMessage(tx, user, id);
     const deliveredAt = new Date(tx.clock.now());
@@ -31,17 +31,17 @@ export function markDelivered(ctx, user, id) {
 }
 
 /** For an app that has just caught up: everything that waited for this user has reached it. */
-export async function markAllDelivered(ctx, user) {
+export async function noteAllDeliveries(ctx, user) {
   const waiting = await allRows(
     ctx,
     sql`select distinct on (request_id, expert_id) id from messages
         where recipient_id = ${user.id} and read_at is null and delivered_at is null
         order by request_id, expert_id, seq desc`,
   );
-  for (const { id } of waiting) await markDelivered(ctx, user, id);
+  for (const { id } of waiting) await noteDelivery(ctx, user, id);
 }
 
-export function markRead(ctx, user, id) {
+export function noteReading(ctx, user, id) {
   return transact(ctx, async (tx) => {
     const message = await receivedMessage(tx, user, id);
     const readAt = new Date(tx.clock.now());

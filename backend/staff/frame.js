@@ -19,7 +19,9 @@ export const blamed = (problem) => Boolean(problem) && html`aria-invalid="true" 
 
 const queueLinks = (text) => [
   html`<a href="/staff">${text.queue}</a>`,
-  ...['disputes', 'payouts', 'refunds'].map((name) => html`<a href="/staff/${name}">${text.visits[name]}</a>`),
+  ...['disputes', 'reports', 'payouts', 'refunds'].map(
+    (name) => html`<a href="/staff/${name}">${text.visits[name]}</a>`,
+  ),
 ];
 
 export function framed(text, user, { title, path, body }) {

@@ -16,6 +16,7 @@ import { originOf } from '../http/mountRoute.js';
 import { expertPage } from './expertPage.js';
 import { framed } from './frame.js';
 import { codePage, emailPage, problemPage, queuePage } from './pages.js';
+import { reportDesk } from './reportDesk.js';
 import { cookieOptions, signInStaff, signOutStaff, staffSession } from './session.js';
 import { TEXTS } from './texts.js';
 import { visitDesk } from './visitDesk.js';
@@ -109,6 +110,7 @@ async function workPages(app, { ctx }) {
     return sendDocument(ctx, request.session.user, idOf(request), reply);
   });
 
+  app.register(reportDesk, { ctx, show, valid, idOf });
   app.register(visitDesk, { ctx, show, submit, valid, idOf });
 
   app.post('/sign-out', async (request, reply) => {

@@ -1,4 +1,5 @@
 import { CATEGORY_NAMES } from '#rules/categories.js';
+import { REPORT_TEXTS } from './reportTexts.js';
 import { VISIT_TEXTS } from './visitTexts.js';
 
 const tr = {
@@ -36,11 +37,13 @@ const tr = {
   statuses: { pending: 'Bekliyor', approved: 'Onaylandı', rejected: 'Reddedildi', suspended: 'Askıya alındı' },
   categories: CATEGORY_NAMES.tr,
   visits: VISIT_TEXTS.tr,
+  reports: REPORT_TEXTS.tr,
   problems: {
     ...VISIT_TEXTS.tr.problems,
     email: 'Geçerli bir e-posta adresi yazın.',
     code: 'E-postadaki altı haneli kodu yazın.',
     wrong_code: 'Kod yanlış veya süresi dolmuş.',
+    report_closed: 'Bu şikâyet kapatılmış.',
     not_staff: 'Bu adres bir yetkili hesabına ait değil.',
     too_often: 'Çok sık denediniz. Biraz bekleyip yeniden deneyin.',
     reason_required: 'Reddetmek için uzmanın neyi düzeltmesi gerektiğini yazın.',
@@ -90,11 +93,13 @@ const en = {
   statuses: { pending: 'Waiting', approved: 'Approved', rejected: 'Rejected', suspended: 'Suspended' },
   categories: CATEGORY_NAMES.en,
   visits: VISIT_TEXTS.en,
+  reports: REPORT_TEXTS.en,
   problems: {
     ...VISIT_TEXTS.en.problems,
     email: 'Enter a valid email address.',
     code: 'Enter the six-digit code from the email.',
     wrong_code: 'The code is wrong or has expired.',
+    report_closed: 'This report has been closed.',
     not_staff: 'This address does not belong to a staff account.',
     too_often: 'Too many tries. Wait a little and try again.',
     reason_required: 'To reject, say what the expert needs to correct.',

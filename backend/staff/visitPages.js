@@ -5,7 +5,7 @@ import { html } from './markup.js';
 
 const lira = (text, amount) => formatLira(amount, text.language);
 
-const queue =
+export const queue =
   (name, row) =>
   (text, { items, nextCursor, saved, problem, typed }) => ({
     title: text.visits[name],

@@ -1,5 +1,6 @@
 const tr = {
   disputes: 'İtirazlar',
+  reports: 'Şikâyetler',
   payouts: 'Uzman ödemeleri',
   refunds: 'Bekleyen iadeler',
   nothing: 'Şu anda bekleyen yok.',
@@ -48,6 +49,7 @@ const tr = {
 
 const en = {
   disputes: 'Disputes',
+  reports: 'Reports',
   payouts: 'Payouts',
   refunds: 'Stuck refunds',
   nothing: 'Nothing is waiting.',

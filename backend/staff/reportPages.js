@@ -1,0 +1,43 @@
+import { moment } from './frame.js';
+import { html } from './markup.js';
+import { queue } from './visitPages.js';
+
+export const reportsPage = queue(
+  'reports',
+  (text, { id, kind, reporterName, expertName, createdAt }) =>
+    html`<a class="card row" href="/staff/reports/${id}">
+      <span><strong>${text.reports[kind](expertName)}</strong> <small>${text.reports.by(reporterName)}</small></span>
+      <small>${moment(createdAt)}</small>
+    </a>`,
+);
+
+function messageCards(text, { id, expertId, messages }) {
+  const card = ({ senderId, sentAt, body }) =>
+    html`<li class="card">
+      <small>${text.reports[senderId === expertId ? 'expert' : 'client']} · ${moment(sentAt)}</small>
+      <p class="bio">${body}</p>
+    </li>`;
+  return html`<h2>${text.reports.messages}</h2>
+    <ul>
+      ${messages.items.map(card)}
+    </ul>
+    ${messages.nextCursor && html`<a href="/staff/reports/${id}?cursor=${messages.nextCursor}">${text.nextPage}</a>`}`;
+}
+
+export function reportPage(text, report) {
+  const { id, kind, expertId, expertName, reporterName, createdAt, reason, review, messages } = report;
+  const title = text.reports[kind](expertName);
+  const body = html`<form class="card" method="post" action="/staff/reports/${id}">
+      <h1>${title}</h1>
+      <small>${text.reports.by(reporterName)} · ${moment(createdAt)}</small>
+      <p class="bio">${reason}</p>
+      ${review && html`<p class="note pending bio">${review.rating}/5 · ${review.text}</p>`}
+      <a href="/staff/experts/${expertId}">${text.reports.openExpert}</a>
+      <div class="actions">
+        <button name="outcome" value="closed">${text.reports.close}</button>
+        ${review && html`<button class="danger" name="outcome" value="review_hidden">${text.reports.hide}</button>`}
+      </div>
+    </form>
+    ${messages && messageCards(text, report)}`;
+  return { title, path: `/staff/reports/${id}`, body };
+}
