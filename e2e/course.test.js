@@ -38,11 +38,19 @@ test('a course of ten home visits is asked for, answered on one screen and paid 
   await button(answering, '10 teklifi gönder').click();
   await shown(answering, 'Teklifleriniz gönderildi').waitFor();
 
+  await asking.goto('/');
+  await button(asking, /10 seanslık plan.*10 teklif/).click();
   const pay = button(asking, '10 seans için ₺12.000 öde');
   await pay.waitFor();
   await assertAccessible(asking);
   await shoot(asking, 'course-pay');
-  await button(asking.frameLocator('iframe[title="Kart bilgileri"]'), 'Başarılı ödeme').click();
+  const card = asking.frameLocator('iframe[title="Kart bilgileri"]');
+  await button(card, 'Reddedilir').click();
+  await pay.click();
+  await asking.getByRole('alert').waitFor();
+  await shoot(asking, 'course-declined');
+  assert.equal((await server.charges()).length, 1);
+  await button(card, 'Başarılı ödeme').click();
   await pay.click();
   await shown(asking, '10 seans için randevunuz alındı').waitFor();
   await assertAccessible(asking);

@@ -87,13 +87,17 @@ test('a caregiver’s night shift is offered, booked and shown in the agenda as 
   await page.getByRole('radio', { name: 'Gece bakımı' }).click();
   await button(page, 'Teklifi gönder').click();
   await shown(page, 'Bir başlangıç saati seçin').waitFor();
-  await choice(page, '22:00').click();
-  await button(page, 'Teklifi gönder').click();
+  await shoot(page, 'send-offer-untimed');
+  await page.getByLabel('Danışana notunuz').fill('Gece boyunca yanında olurum.');
+  await button(page, /^Geri$/).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Vazgeç' }).click();
+  await choice(page, '22:00').press('Space');
+  await button(page, 'Teklifi gönder').press('Enter');
   await onScreen(page, 'Teklifiniz');
   const [offer] = (await client.get(`/requests/${request.id}`)).offers;
   assert.equal((await stage.server.pay(client, offer)).appointment.endsAt, stage.server.at(4, '10:00'));
   await button(page, 'İşlerime git').click();
-  await button(page, /Gece bakımı.*22:00–10:00 \(ertesi gün\)/).waitFor();
+  await button(page, /22:00–10:00 \(ertesi gün\).*Gece bakımı/).waitFor();
 });
 
 test('My Jobs flags an offer whose time was taken and says why another was lost', async () => {

@@ -30,4 +30,4 @@ export function TimeChoices({ label, times, value, onChange, error }) {
   );
 }
 
-const styles = StyleSheet.create({ chip: { minWidth: 74 } });
+const styles = StyleSheet.create({ chip: { minWidth: '22.9%' } });

@@ -2,6 +2,7 @@ export const courseTexts = {
   tr: {
     course: {
       dates: 'Günleri seçin (en çok {{max}})',
+      card: '{{amount}} seanslık plan',
       times: 'Size uyan saatler',
       need: 'İhtiyacınız',
       howItWorks:
@@ -41,6 +42,7 @@ export const courseTexts = {
   en: {
     course: {
       dates: 'Choose the days (up to {{max}})',
+      card: 'Course of {{amount}} visits',
       times: 'Times that suit you',
       need: 'Your need',
       howItWorks:

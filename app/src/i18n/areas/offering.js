@@ -1,5 +1,6 @@
 export const offeringTexts = {
   tr: {
+    unsent: { title: 'Göndermeden çıkılsın mı?', text: 'Yazdıklarınız silinecek.', leave: 'Göndermeden çık' },
     offering: {
       title: 'Teklifiniz',
       yours: 'Son teklifiniz',
@@ -65,6 +66,7 @@ export const offeringTexts = {
     },
   },
   en: {
+    unsent: { title: 'Leave without sending?', text: 'What you wrote will be lost.', leave: 'Leave without sending' },
     offering: {
       title: 'Your offer',
       yours: 'Your latest offer',

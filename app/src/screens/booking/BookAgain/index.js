@@ -17,6 +17,7 @@ import { ChoiceChips } from '../../../molecules/ChoiceChips';
 import { Notice } from '../../../molecules/Notice';
 import { hasUsableData, QueryState } from '../../../molecules/QueryState';
 import { DayGrid } from '../../../organisms/DayGrid';
+import { LeaveGuard } from '../../../organisms/LeaveGuard';
 import { Page } from '../../../organisms/Page';
 import { useNow } from '../../../utils/useNow';
 import { BriefLine, joined } from '../../jobs/molecules/RequestBrief';
@@ -53,7 +54,7 @@ function DatesForm({ appointment, onAsked }) {
         {...form.field('dates')}
         mode="multiple"
         label={t('course.dates', { max: COURSE_DATES })}
-        hint={dates.map(format.shortDate).join(', ')}
+        hint={joined(...dates.map((day) => format.shortDate(day).replaceAll(' ', '\u00a0')))}
         min={today}
         max={addDays(today, WINDOW_DAYS)}
         limit={COURSE_DATES}
@@ -69,6 +70,7 @@ function DatesForm({ appointment, onAsked }) {
       <Txt variant="caption" tone="inkSoft">
         {t('course.howItWorks')}
       </Txt>
+      <LeaveGuard unsent={!form.busy && !asking.isSuccess && form.values.need !== (appointment.need ?? '')} />
     </Page>
   );
 }

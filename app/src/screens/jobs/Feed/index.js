@@ -7,6 +7,7 @@ import { QueryState } from '../../../molecules/QueryState';
 import { openScreen } from '../../../navigation/routes';
 import { ListPage } from '../../../organisms/ListPage';
 import { Page } from '../../../organisms/Page';
+import { foldCourses } from '../../../utils/courses';
 import { pagedItems } from '../../../utils/lists';
 import { showFailure } from '../../../utils/toast';
 import { FeedCard } from './molecules/FeedCard';
@@ -14,30 +15,13 @@ import { FeedFilters } from './molecules/FeedFilters';
 import { LockedFeed } from './molecules/LockedFeed';
 import { UndoBar } from './molecules/UndoBar';
 
-/** The dates of one course make one card, which counts as answered once all of them are. */
-function cardsOf(requests) {
-  const cards = new Map();
-  for (const request of requests) {
-    const key = (request.onlyExpertId && request.courseId) || request.id;
-    const card = cards.get(key) ?? { ...request, ids: [] };
-    cards.set(key, {
-      ...card,
-      ids: [...card.ids, request.id],
-      windowStart: [card.windowStart, request.windowStart].sort()[0],
-      windowEnd: [card.windowEnd, request.windowEnd].sort()[1],
-      myOfferId: card.myOfferId && request.myOfferId,
-    });
-  }
-  return [...cards.values()];
-}
-
 export function FeedScreen() {
   const { t } = useTranslation();
   const [filters, setFilters] = useState({});
   const feed = useFeed(filters);
   const profile = useOwnProfile();
   const hiding = useSetHidden();
-  const cards = useMemo(() => cardsOf(pagedItems(feed.data)), [feed.data]);
+  const cards = useMemo(() => foldCourses(pagedItems(feed.data)), [feed.data]);
   const firstPage = feed.data?.pages[0];
 
   if (firstPage && !firstPage.approved) {

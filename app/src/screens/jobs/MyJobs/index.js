@@ -63,7 +63,7 @@ export function MyJobsScreen() {
   };
   const { icon, query, rows, heading, draw } = views[view];
   const options = Object.keys(views).map((value) => ({ value, label: t(`jobs.views.${value}`) }));
-  const toOffers = { title: t('jobs.seeOffers'), variant: 'outline', onPress: () => setView('offers') };
+  const toOffers = { title: t('jobs.seeOffers'), variant: 'solid', onPress: () => setView('offers') };
   const toFeed = { title: t('offering.toFeed'), variant: 'outline', onPress: () => openScreen('Feed') };
   return (
     <ListPage

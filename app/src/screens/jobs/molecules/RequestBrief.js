@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../atoms/Flex';
 import { Glyph } from '../../../atoms/Glyph';
 import { Txt } from '../../../atoms/Txt';
@@ -11,8 +12,8 @@ export const joined = (...parts) => parts.filter(Boolean).join(' · ');
 export function BriefLine({ icon, text }) {
   if (!text) return null;
   return (
-    <Row>
-      <Glyph name={icon} size={16} tone="inkFaint" />
+    <Row top>
+      <Glyph name={icon} size={16} tone="inkFaint" style={styles.mark} />
       <Txt tone="inkSoft">{text}</Txt>
     </Row>
   );
@@ -44,3 +45,5 @@ export function RequestBrief({ request, short, after }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ mark: { marginTop: 3 } });

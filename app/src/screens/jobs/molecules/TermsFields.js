@@ -10,7 +10,7 @@ import { ChoiceChips } from '../../../molecules/ChoiceChips';
 import { PickerField } from '../../../organisms/PickerSheet';
 import { useOfferWords } from './offerWords';
 
-const DURATIONS = [15, 30, 45, 60, 90, 120, 180, 240, 360, 480, 600, 720, 1440];
+const VISIT_LENGTHS = [15, 30, 45, 60, 90, 120, 180, 240, 360, 480, 600, 720, 1440];
 
 export const pricesFor = (profile, request) =>
   profile.basePrices.filter((row) => serviceById(row.service).category === request.category);
@@ -38,7 +38,9 @@ export function TermsFields({ form, profile, request, priceLabel }) {
   const prices = pricesFor(profile, request);
   const modes = modesFor(profile, request);
   const listed = prices.find((row) => row.service === service);
-  const durations = [...new Set([...DURATIONS, serviceById(service).durationMin, durationMin])].sort((a, b) => a - b);
+  const durations = [...new Set([...VISIT_LENGTHS, serviceById(service).durationMin, durationMin])].sort(
+    (a, b) => a - b,
+  );
   const modeHint = !modes.includes(request.mode)
     ? t('fields.clinic_address_needed')
     : mode !== request.mode && t('offering.modeDiffers');

@@ -9,6 +9,7 @@ import { QueryState } from '../../../molecules/QueryState';
 import { Section } from '../../../molecules/Section';
 import { Page } from '../../../organisms/Page';
 import { useLayout } from '../../../theme';
+import { foldCourses } from '../../../utils/courses';
 import { pagedItems } from '../../../utils/lists';
 import { ReviewPrompt } from '../../appointments/ReviewPrompt';
 import { CategoryGrid } from '../molecules/CategoryGrid';
@@ -61,7 +62,7 @@ export function HomeScreen({ navigation }) {
       </Section>
       <Section title={t('home.openRequests')} after={seeAll}>
         <QueryState query={requests}>
-          {(data) => <OpenRequests requests={pagedItems(data).slice(0, SHOWN_AT_MOST)} />}
+          {(data) => <OpenRequests requests={foldCourses(pagedItems(data)).slice(0, SHOWN_AT_MOST)} />}
         </QueryState>
       </Section>
     </Page>

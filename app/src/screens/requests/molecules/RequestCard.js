@@ -42,11 +42,14 @@ function Standing({ request: { status, closeReason, offerCount, lowestPriceTRY }
 export function RequestCard({ request }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { id, ids, courseId } = request;
+  const isCourse = ids?.length > 1;
+  const open = () => (isCourse ? openScreen('Course', { courseId }) : openScreen('RequestDetail', { requestId: id }));
   return (
-    <Surface grow onPress={() => openScreen('RequestDetail', { requestId: request.id })}>
+    <Surface grow onPress={open}>
       <ListRow
         {...CATEGORY_LOOKS[request.category]}
-        title={t(`categories.${request.category}`)}
+        title={isCourse ? t('course.card', { amount: ids.length }) : t(`categories.${request.category}`)}
         detail={`${t(`modes.${request.mode}`)} · ${request.district ?? request.city}`}
         note={format.dateRange(request.windowStart, request.windowEnd)}
         after={<Glyph name="chevron-right" tone="inkFaint" />}

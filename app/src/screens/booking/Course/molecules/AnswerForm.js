@@ -13,6 +13,7 @@ import { FieldButton } from '../../../../molecules/FieldButton';
 import { ListRow } from '../../../../molecules/ListRow';
 import { Notice } from '../../../../molecules/Notice';
 import { Section } from '../../../../molecules/Section';
+import { LeaveGuard } from '../../../../organisms/LeaveGuard';
 import { Page } from '../../../../organisms/Page';
 import { Sheet } from '../../../../organisms/Sheet';
 import { showToast } from '../../../../utils/toast';
@@ -85,13 +86,13 @@ export function AnswerForm({ course, requests, profile, brief, children }) {
       {brief}
       <Section title={t('offering.what')}>
         <TermsFields form={form} profile={profile} request={request} priceLabel={t('course.price')} />
-        <FieldButton
-          icon="clock"
-          label={t('course.usualHour')}
-          text={usualHour.value && format.time(usualHour.value)}
-          onPress={() => setEditing(EVERY_DATE)}
-        />
       </Section>
+      <FieldButton
+        icon="clock"
+        label={t('course.usualHour')}
+        text={usualHour.value && format.time(usualHour.value)}
+        onPress={() => setEditing(EVERY_DATE)}
+      />
       <DateList title={t('course.asked')} hint={t('course.askedHint')} requests={dates} renderRow={dateRow} />
       <TextBox {...form.field('message')} label={t('offering.message')} optional rows={2} />
       {children}
@@ -109,6 +110,7 @@ export function AnswerForm({ course, requests, profile, brief, children }) {
           onChange={choose}
         />
       </Sheet>
+      <LeaveGuard unsent={Boolean(form.values.message)} />
     </Page>
   );
 }

@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../../atoms/ActionButton';
+import { Column } from '../../../../atoms/Flex';
 import { StatusPill } from '../../../../atoms/StatusPill';
 import { Surface } from '../../../../atoms/Surface';
 import { Txt } from '../../../../atoms/Txt';
@@ -17,6 +18,7 @@ import { DoorFields } from '../../../../organisms/DoorFields';
 import { Page } from '../../../../organisms/Page';
 import { PaymentWait } from '../../../../organisms/PaymentWait';
 import { toggled } from '../../../../utils/lists';
+import { useScrollTarget } from '../../../../utils/useScrollTarget';
 import { useOfferWords } from '../../../jobs/molecules/offerWords';
 import { BriefLine, joined } from '../../../jobs/molecules/RequestBrief';
 import { useCoursePayment } from '../useCoursePayment';
@@ -63,6 +65,10 @@ export function ClientCourse({ course }) {
   const atHome = chosen.some((offer) => offer.mode === 'home');
   const { door, payment, pay, progress, busy, failure } = useCoursePayment({ course, atHome, card });
   const paying = busy || payable.length > 0;
+  const { scrollRef, targetRef, reveal } = useScrollTarget();
+  useEffect(() => {
+    if (!paying) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [paying, scrollRef]);
   const booked = requests.filter((request) => request.status === 'booked').length;
   const unanswered = requests.some((request) => request.status === 'open' && !request.offer);
   const total = chosen.reduce((sum, offer) => sum + offer.priceTRY, 0);
@@ -94,14 +100,17 @@ export function ClientCourse({ course }) {
         }
         disabled={!busy && !chosen.length}
         busy={busy}
-        onPress={() => pay(chosen)}
+        onPress={() => {
+          reveal();
+          pay(chosen);
+        }}
       />
     </>
   ) : booked ? (
     <ActionButton title={t('course.toAppointments')} onPress={() => openScreen('Appointments')} />
   ) : null;
   return (
-    <Page footer={footer}>
+    <Page footer={footer} scrollRef={scrollRef}>
       <Notice tone="green" text={!paying && booked > 0 && t('course.booked', { count: booked })} />
       <Notice icon="timer-sand" text={!paying && unanswered && t('course.sent', { name: expert.name })} />
       <Surface>
@@ -120,9 +129,11 @@ export function ClientCourse({ course }) {
         requests={payable}
         renderRow={offerRow}
       />
-      {atHome ? <DoorFields form={door} city={requests[0].city} district={requests[0].district} /> : null}
       {paying ? (
-        <QueryState query={config}>{({ cardFormUrl }) => <CardEntry ref={card} url={cardFormUrl} />}</QueryState>
+        <Column gap="lg" ref={targetRef}>
+          {atHome ? <DoorFields form={door} city={requests[0].city} district={requests[0].district} /> : null}
+          <QueryState query={config}>{({ cardFormUrl }) => <CardEntry ref={card} url={cardFormUrl} />}</QueryState>
+        </Column>
       ) : null}
       <DateList
         title={t(paying ? 'course.others' : 'course.visits')}

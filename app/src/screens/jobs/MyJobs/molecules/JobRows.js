@@ -27,7 +27,7 @@ export function GroupHeading({ title, note }) {
   );
 }
 
-function JobCard({ job, place, clientName, when, onPress, children }) {
+function JobCard({ job, place, title, line, onPress, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useOfferWords();
@@ -35,12 +35,12 @@ function JobCard({ job, place, clientName, when, onPress, children }) {
     <Surface onPress={onPress}>
       <ListRow
         {...CATEGORY_LOOKS[place.category]}
-        title={clientName}
+        title={title}
         detail={words.service(job.service)}
         after={<Txt variant="heading">{format.lira(job.priceTRY)}</Txt>}
       />
       <Column gap="xs">
-        <BriefLine icon="clock" text={when} />
+        <BriefLine {...line} />
         <BriefLine
           icon={MODE_ICONS[job.mode]}
           text={joined(t(`modes.${job.mode}`), job.mode === 'home' && (job.address ?? place.district))}
@@ -51,7 +51,7 @@ function JobCard({ job, place, clientName, when, onPress, children }) {
   );
 }
 
-/** Under a day's heading, the hours are enough. */
+/** Under a day's heading, a visit is known by its hours. */
 export function VisitRow({ visit, inAgenda }) {
   const { t } = useTranslation();
   const words = useOfferWords();
@@ -59,8 +59,12 @@ export function VisitRow({ visit, inAgenda }) {
     <JobCard
       job={visit}
       place={visit}
-      clientName={visit.client.name}
-      when={words[inAgenda ? 'hours' : 'when'](visit.startsAt, visit.durationMin)}
+      title={inAgenda ? words.hours(visit.startsAt, visit.durationMin) : visit.client.name}
+      line={
+        inAgenda
+          ? { icon: 'user', text: visit.client.name }
+          : { icon: 'clock', text: words.when(visit.startsAt, visit.durationMin) }
+      }
       onPress={() => openScreen('AppointmentDetail', { appointmentId: visit.id })}
     >
       {visit.disputedAt && !visit.settledAt ? <StatusPill tone="red" icon="flag" text={t('jobs.disputed')} /> : null}
@@ -75,8 +79,8 @@ export function OwnOfferRow({ offer }) {
     <JobCard
       job={offer}
       place={offer.request}
-      clientName={offer.request.clientName}
-      when={words.when(offer.proposedAt, offer.durationMin)}
+      title={offer.request.clientName}
+      line={{ icon: 'clock', text: words.when(offer.proposedAt, offer.durationMin) }}
       onPress={() => openScreen('SendOffer', { requestId: offer.requestId })}
     >
       {trouble ? (

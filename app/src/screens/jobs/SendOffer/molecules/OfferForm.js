@@ -16,9 +16,11 @@ import { useFormat } from '../../../../i18n/format';
 import { Notice } from '../../../../molecules/Notice';
 import { Section } from '../../../../molecules/Section';
 import { DayGrid } from '../../../../organisms/DayGrid';
+import { LeaveGuard } from '../../../../organisms/LeaveGuard';
 import { Page } from '../../../../organisms/Page';
 import { showToast } from '../../../../utils/toast';
 import { useNow } from '../../../../utils/useNow';
+import { useScrollTarget } from '../../../../utils/useScrollTarget';
 import { useOfferWords } from '../../molecules/offerWords';
 import { RequestBrief } from '../../molecules/RequestBrief';
 import { StartChoices } from '../../molecules/StartChoices';
@@ -31,6 +33,7 @@ export function OfferForm({ request, profile, earlier, onDone }) {
   const words = useOfferWords();
   const now = useNow(60_000);
   const sending = useSendOffer();
+  const { scrollRef, targetRef, reveal } = useScrollTarget();
   const keptTime = earlier && !earlier.obstacle ? earlier.proposedAt : undefined;
   const form = useForm(offerSchema, { ...firstTerms(profile, request, earlier), proposedAt: keptTime });
   const { durationMin, proposedAt, priceTRY } = form.values;
@@ -51,23 +54,25 @@ export function OfferForm({ request, profile, earlier, onDone }) {
     form.change({ proposedAt: start });
   }
 
-  const send = () =>
-    form.submit(async (body) => {
+  function send() {
+    if (!proposedAt) reveal();
+    return form.submit(async (body) => {
       await sending.mutateAsync({ requestId: request.id, replacesId: earlier?.id, body });
       showToast(t(earlier ? 'offering.revised' : 'offering.sent'));
       onDone();
     });
+  }
 
   const timed = proposedAt && starts.includes(millis(proposedAt));
   const footer = (
     <>
       <Notice tone="red" text={form.failure && (proposedAt ? form.failure : t('offering.pickTime'))} />
       <Row spread>
-        <Txt tone={timed ? 'ink' : 'inkFaint'}>
+        <Txt maxFontSizeMultiplier={1.3} tone={timed ? 'ink' : 'inkFaint'}>
           {timed ? words.when(proposedAt, durationMin) : t('offering.noTimeYet')}
         </Txt>
         {lira ? (
-          <Txt variant="title" style={styles.price}>
+          <Txt variant="title" maxFontSizeMultiplier={1.3} style={styles.price}>
             {format.lira(lira)}
           </Txt>
         ) : null}
@@ -82,45 +87,48 @@ export function OfferForm({ request, profile, earlier, onDone }) {
     </>
   );
   return (
-    <Page footer={footer}>
+    <Page footer={footer} scrollRef={scrollRef}>
       <Surface>
         <RequestBrief request={request} />
       </Surface>
       <Section title={t('offering.what')}>
         <TermsFields form={form} profile={profile} request={request} priceLabel={t('offering.price')} />
       </Section>
-      <Section title={t('offering.when')} hint={t('offering.whenHint')}>
-        {day ? (
-          <Row top wrap gap="lg">
-            <Column style={styles.pane}>
-              <DayGrid
-                label={t('common.date')}
-                value={day}
-                onChange={pickDay}
-                min={[...days.keys()][0]}
-                max={request.windowEnd}
-                isAvailable={(each) => days.has(each)}
-              />
-            </Column>
-            <Column style={styles.pane}>
-              <StartChoices
-                {...form.field('proposedAt')}
-                label={t('offering.start')}
-                starts={starts}
-                preferredTimes={request.preferredTimes}
-                onChange={pickStart}
-              />
-            </Column>
-          </Row>
-        ) : (
-          <Notice tone="amber" text={t('offering.noFreeTime')} />
-        )}
-      </Section>
+      <Column ref={targetRef}>
+        <Section title={t('offering.when')} hint={t('offering.whenHint')}>
+          {day ? (
+            <Row top wrap gap="lg">
+              <Column style={styles.pane}>
+                <DayGrid
+                  label={t('common.date')}
+                  value={day}
+                  onChange={pickDay}
+                  min={[...days.keys()][0]}
+                  max={request.windowEnd}
+                  isAvailable={(each) => days.has(each)}
+                />
+              </Column>
+              <Column style={styles.pane}>
+                <StartChoices
+                  {...form.field('proposedAt')}
+                  label={t('offering.start')}
+                  starts={starts}
+                  preferredTimes={request.preferredTimes}
+                  onChange={pickStart}
+                />
+              </Column>
+            </Row>
+          ) : (
+            <Notice tone="amber" text={t('offering.noFreeTime')} />
+          )}
+        </Section>
+      </Column>
       <TextBox {...form.field('message')} label={t('offering.message')} optional rows={3} />
       <Txt variant="caption" tone="inkSoft">
         {t(`offering.terms.${profile.lateRefundPercent}`)} {t('offering.noFee')}
       </Txt>
       {earlier ? <ActionButton variant="quiet" title={t('common.cancel')} onPress={onDone} /> : null}
+      <LeaveGuard unsent={form.values.message !== (earlier?.message ?? '')} />
     </Page>
   );
 }
