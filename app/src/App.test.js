@@ -34,7 +34,7 @@ test('a deep link is kept through sign-in, and the socket opens with the bearer 
     email: 'ali@example.com',
     code: '123456',
   });
-  expect(WebSocket).toHaveBeenCalledWith('ws://127.0.0.1:3000/api/v1/socket', undefined, {
+  expect(WebSocket).toHaveBeenCalledWith('ws://127.0.0.1:3000/api/v1/socket', ['yanimda'], {
     headers: { Authorization: 'Bearer s' },
   });
 });

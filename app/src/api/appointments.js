@@ -1,6 +1,6 @@
 import { api } from './transport';
 
-export const fetchAppointments = (when, cursor) => api.get('/appointments', { when, cursor });
+export const fetchVisitPage = (when, cursor) => api.get('/appointments', { when, cursor });
 
 export const fetchAppointment = (id) => api.get(`/appointments/${id}`);
 

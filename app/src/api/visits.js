@@ -3,7 +3,7 @@ import { api } from './transport';
 export const fetchProgress = (id) => api.get(`/appointments/${id}/progress`);
 export const fetchFreeTimes = (id, day) => api.get(`/appointments/${id}/free-times`, { day });
 export const fetchReviewPrompt = () => api.get('/me/review-prompt');
-export const fetchEarnings = (cursor) => api.get('/earnings', { cursor });
+export const fetchPayoutPage = (cursor) => api.get('/earnings', { cursor });
 
 /** By the action's name in rules/states/appointment.js. */
 export const VISIT_CALLS = {

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { millis, overlaps, spanOf } from '#rules/time.js';
-import { fetchAppointment, fetchAppointments, fetchCalendarFile } from '../api/appointments';
+import { fetchAppointment, fetchVisitPage, fetchCalendarFile } from '../api/appointments';
 import { handOverFile } from '../device/handOverFile';
 import { pagedItems } from '../utils/lists';
 import { pagedQuery } from './queryClient';
@@ -14,7 +14,7 @@ export const appointmentKeys = {
 
 export const appointmentsFeature = { frames: { 'appointment.changed': () => [appointmentKeys.all] } };
 
-const listQuery = (when) => pagedQuery(appointmentKeys.list(when), (cursor) => fetchAppointments(when, cursor));
+const listQuery = (when) => pagedQuery(appointmentKeys.list(when), (cursor) => fetchVisitPage(when, cursor));
 
 /** `when` is `upcoming` (soonest first) or `past`. */
 export const useAppointmentList = (when) => useInfiniteQuery(listQuery(when));

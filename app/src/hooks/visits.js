@@ -1,6 +1,6 @@
 // These keys lie under 'appointments', so whatever refreshes an appointment refreshes them too.
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { fetchEarnings, fetchFreeTimes, fetchProgress, fetchReviewPrompt, VISIT_CALLS } from '../api/visits';
+import { fetchPayoutPage, fetchFreeTimes, fetchProgress, fetchReviewPrompt, VISIT_CALLS } from '../api/visits';
 import { pagedQuery, refetchKeys } from './queryClient';
 
 export const useVisitProgress = (id) =>
@@ -12,7 +12,7 @@ export const useFreeTimes = (id, day) =>
 export const useReviewPrompt = () =>
   useQuery({ queryKey: ['appointments', 'reviewPrompt'], queryFn: fetchReviewPrompt });
 
-export const useEarningsList = () => useInfiniteQuery(pagedQuery(['appointments', 'earnings'], fetchEarnings));
+export const useEarningsList = () => useInfiniteQuery(pagedQuery(['appointments', 'earnings'], fetchPayoutPage));
 
 /** A refusal refreshes too, since it means that the screen was out of date. */
 export function useVisitAction(id, action) {
