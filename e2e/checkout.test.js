@@ -68,7 +68,7 @@ test('acceptance check 6: paying one offer books it and declines the other', asy
     'Onaylandı',
     'Ayşe Örnek',
     `${SAMPLE_ADDRESS}, Kadıköy, İstanbul`,
-    '+905321234567',
+    '0532 123 45 67',
     '14:00 – 15:00',
   ])
     await shown(expertPage, text).waitFor();
@@ -152,4 +152,31 @@ test('the card form passes axe in both languages', async () => {
     await page.getByLabel(label).waitFor();
     await assertAccessible(page);
   }
+});
+
+test('four taps lead from an offer, by way of the expert’s profile, to a booking', async () => {
+  const { client, request } = await offered({ mode: 'clinic' });
+  const page = await stage.open(client, `/requests/${request.id}`);
+  await button(page, /Deniz Örnek/)
+    .first()
+    .click();
+  await button(page, 'Teklifi kabul et').click();
+  await payWith(page, 'Başarılı ödeme');
+  await shown(page, 'Randevunuz alındı').waitFor();
+});
+
+test('paying works by keyboard, and not while offline', async () => {
+  const deal = await offered({ mode: 'clinic' });
+  const page = await stage.open(deal.client, checkoutPath(deal));
+  await cardForm(page).getByLabel('Kart numarası').focus();
+  for (const text of ['4242424242424242', '1/49', '123']) {
+    await page.keyboard.type(text);
+    await page.keyboard.press('Tab');
+  }
+  await page.context().setOffline(true);
+  await page.keyboard.press('Enter');
+  await page.getByRole('alert').getByText('Çevrimdışısınız').waitFor();
+  await page.context().setOffline(false);
+  await button(page, '₺1.500 öde').press('Enter');
+  await onScreen(page, 'Randevu');
 });

@@ -31,7 +31,8 @@ export const routes = [
   },
 ];
 
-const BLANK_PAGE = '<!doctype html><html lang="tr"><meta charset="utf-8"><title>Yanımda</title></html>';
+const BLANK_PAGE =
+  '<!doctype html><html lang="tr"><meta charset="utf-8"><meta name="color-scheme" content="light dark"><title>Yanımda</title></html>';
 
 /** What the gateway calls. Bodies stay as bytes, since a signature covers exactly those. */
 export async function gatewayEntrances(app, { ctx }) {

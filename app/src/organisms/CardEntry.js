@@ -40,7 +40,7 @@ export function CardEntry({ ref, url }) {
   const ready = height !== null;
 
   useEffect(() => {
-    if (ready) return page.current.send(JSON.stringify({ type: 'card.theme', theme }));
+    if (ready) return void page.current.send(JSON.stringify({ type: 'card.theme', theme }));
     const timer = setTimeout(() => setStalled(true), PATIENCE_MS);
     return () => clearTimeout(timer);
   }, [ready, theme, attempt]);

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '../atoms/ActionButton';
+import { SERVER_ORIGIN } from '../config/environment';
 import { FailureNotice, Notice } from '../molecules/Notice';
+import { RADIUS, useColors } from '../theme';
 import { HostedPage } from './HostedPage';
 import { useHostedUrl } from './hostedUrl';
 import { Sheet } from './Sheet';
@@ -11,6 +14,10 @@ const CHALLENGE_HEIGHT = 400;
 function BankStep({ url, backOut }) {
   const { t } = useTranslation();
   const title = t('checkout.bankStep');
+  const withLook = useHostedUrl(url);
+  // A bank's address may be signed, so nothing is added to it.
+  const address = url.startsWith(`${SERVER_ORIGIN}/`) ? withLook : url;
+  const frame = { borderWidth: 1, borderColor: useColors().hairline, borderRadius: RADIUS.card, overflow: 'hidden' };
   const leave = () => backOut.mutate();
   const footer = (
     <>
@@ -25,7 +32,9 @@ function BankStep({ url, backOut }) {
   );
   return (
     <Sheet open narrow title={title} onClose={leave} footer={footer}>
-      <HostedPage url={useHostedUrl(url)} title={title} height={CHALLENGE_HEIGHT} />
+      <View style={frame}>
+        <HostedPage url={address} title={title} height={CHALLENGE_HEIGHT} />
+      </View>
     </Sheet>
   );
 }

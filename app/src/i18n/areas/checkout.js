@@ -25,7 +25,7 @@ export const checkoutTexts = {
       toOffers: 'Tekliflere dön',
       toOtherPayment: 'Süren ödemeye git',
       declined: {
-        card_declined: 'Kartınız reddedildi. Para çekilmedi ve randevu oluşmadı. Başka bir kart deneyebilirsiniz.',
+        card_declined: 'Kartınız reddedildi; para çekilmedi, randevu oluşmadı. Başka bir kart deneyin.',
         abandoned: 'Ödeme tamamlanmadı ve randevu oluşmadı. Yeniden deneyebilirsiniz.',
         returned: 'Randevu oluşturulamadı. Ödemenizin tamamı kartınıza iade ediliyor.',
       },

@@ -1,7 +1,9 @@
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { spanOf } from '#rules/time.js';
 import { ActionButton } from '../../../atoms/ActionButton';
+import { Column } from '../../../atoms/Flex';
 import { useServerConfig } from '../../../hooks/account';
 import { useClashingAppointment } from '../../../hooks/appointments';
 import { useRequest } from '../../../hooks/requests';
@@ -15,6 +17,7 @@ import { CardEntry } from '../../../organisms/CardEntry';
 import { DoorFields } from '../../../organisms/DoorFields';
 import { Page } from '../../../organisms/Page';
 import { PaymentWait } from '../../../organisms/PaymentWait';
+import { SPACE, useLayout } from '../../../theme';
 import { OrderSummary } from './molecules/OrderSummary';
 import { useCheckout } from './useCheckout';
 
@@ -52,6 +55,9 @@ function OfferCheckout({ request, offer, navigation }) {
   const config = useServerConfig();
   const card = useRef(null);
   const address = useRef(null);
+  const scroller = useRef(null);
+  const wide = useLayout().columns === 3;
+  const showEnd = () => scroller.current?.scrollToEnd();
   const onBooked = useCallback(
     (appointmentId) => navigation.replace('AppointmentDetail', { appointmentId }),
     [navigation],
@@ -70,13 +76,12 @@ function OfferCheckout({ request, offer, navigation }) {
   }
 
   function press() {
-    if (offer.mode === 'home' && !door.values.address?.trim()) address.current.focus();
+    if (!door.valid) address.current.focus();
     pay();
   }
 
   const footer = (
-    <>
-      <Notice tone="red" text={failure} />
+    <Column gap="sm" style={wide && styles.underForm}>
       <PaymentWait payment={payment} />
       <ActionButton
         icon="lock"
@@ -84,10 +89,10 @@ function OfferCheckout({ request, offer, navigation }) {
         busy={busy}
         onPress={press}
       />
-    </>
+    </Column>
   );
   return (
-    <Page footer={footer}>
+    <Page width={wide ? 'content' : 'reading'} footer={footer} scrollRef={scroller}>
       <Notice
         tone="amber"
         text={
@@ -103,11 +108,22 @@ function OfferCheckout({ request, offer, navigation }) {
           t('checkout.modeDiffers', { asked: t(`modes.${request.mode}`), offered: t(`modes.${offer.mode}`) })
         }
       />
-      <OrderSummary request={request} offer={offer} />
-      {offer.mode === 'home' ? (
-        <DoorFields form={door} city={request.city} district={request.district} addressRef={address} />
-      ) : null}
-      <QueryState query={config}>{({ cardFormUrl }) => <CardEntry ref={card} url={cardFormUrl} />}</QueryState>
+      <View style={[styles.parts, wide && styles.sideBySide]}>
+        <Column grow={wide}>
+          <OrderSummary request={request} offer={offer} />
+        </Column>
+        <Column gap="lg" style={wide && styles.form}>
+          {offer.mode === 'home' ? (
+            <DoorFields form={door} city={request.city} district={request.district} addressRef={address} />
+          ) : null}
+          <QueryState query={config}>{({ cardFormUrl }) => <CardEntry ref={card} url={cardFormUrl} />}</QueryState>
+          {failure && door.valid ? (
+            <View onLayout={showEnd}>
+              <Notice tone="red" text={failure} />
+            </View>
+          ) : null}
+        </Column>
+      </View>
     </Page>
   );
 }
@@ -124,3 +140,12 @@ export function CheckoutScreen({ route: { params }, navigation }) {
     </Page>
   );
 }
+
+const FORM_WIDTH = '56%';
+
+const styles = StyleSheet.create({
+  parts: { rowGap: SPACE.lg, columnGap: SPACE.xxl },
+  sideBySide: { flexDirection: 'row' },
+  form: { width: FORM_WIDTH },
+  underForm: { width: FORM_WIDTH, alignSelf: 'flex-end' },
+});

@@ -21,6 +21,7 @@ export function useCheckout({ request, offer, card, onBooked }) {
   }
 
   useEffect(() => {
+    if (payment.pending) resumed.current = payment.pending.paymentId;
     if (!unresolvedId || busy || resumed.current === unresolvedId) return;
     resumed.current = unresolvedId;
     payment.resume(unresolvedId).then(conclude, (error) => setSetback(errorText(error)));
@@ -34,8 +35,8 @@ export function useCheckout({ request, offer, card, onBooked }) {
     setSetback(null);
     return door.submit(async (fields) => {
       const paymentToken = await card.current?.requestToken();
-      if (paymentToken) conclude(await payment.pay(offer.id, { ...fields, paymentToken }));
-      else setSetback(t('checkout.checkCard'));
+      if (paymentToken) return conclude(await payment.pay(offer.id, { ...fields, paymentToken }));
+      setSetback(t('checkout.checkCard'));
     });
   }
 

@@ -34,7 +34,10 @@ body {
   color: var(--ink);
   font:
     0.9375rem/1.45 Inter,
-    system-ui,
+    -apple-system,
+    'Segoe UI',
+    Roboto,
+    Arial,
     sans-serif;
 }
 main {
@@ -129,6 +132,9 @@ input::placeholder {
 }
 .challenge {
   display: grid;
+  align-content: center;
+  min-height: 100vh;
+  padding: 16px;
   gap: 12px;
 }
 .challenge h1 {

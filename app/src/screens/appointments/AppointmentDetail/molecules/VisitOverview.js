@@ -16,6 +16,8 @@ import { counterpartOf, VisitStatus } from '../../../../organisms/VisitCard';
 import { placeOf, VisitPlaceRow, VisitTimeRow } from '../../../../organisms/VisitFacts';
 import { showFailure } from '../../../../utils/toast';
 
+const spacedPhone = (phone) => phone?.replace(/^\+90(\d{3})(\d{3})(\d\d)(\d\d)$/, '0$1 $2 $3 $4');
+
 const Shortcut = (button) => <ActionButton variant="quiet" size="small" style={{ flexGrow: 1 }} {...button} />;
 
 /** What, who, when and where. `ahead` says that the visit is still to be attended. */
@@ -50,7 +52,11 @@ export function VisitOverview({ appointment, viewer, ahead }) {
       <VisitTimeRow startsAt={appointment.startsAt} durationMin={appointment.durationMin} />
       <VisitPlaceRow visit={appointment} />
       {contactName || contactPhone ? (
-        <ListRow icon="user" title={t('visit.door')} detail={[contactName, contactPhone].filter(Boolean).join(' · ')} />
+        <ListRow
+          icon="user"
+          title={t('visit.door')}
+          detail={[contactName, spacedPhone(contactPhone)].filter(Boolean).join(' · ')}
+        />
       ) : null}
       {ahead ? (
         <Row wrap>
