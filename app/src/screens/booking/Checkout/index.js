@@ -57,7 +57,6 @@ function OfferCheckout({ request, offer, navigation }) {
   const address = useRef(null);
   const scroller = useRef(null);
   const wide = useLayout().columns === 3;
-  const showEnd = () => scroller.current?.scrollToEnd();
   const onBooked = useCallback(
     (appointmentId) => navigation.replace('AppointmentDetail', { appointmentId }),
     [navigation],
@@ -65,6 +64,7 @@ function OfferCheckout({ request, offer, navigation }) {
   const { door, payment, pay, busy, failure } = useCheckout({ request, offer, card, onBooked });
   const clash = useClashingAppointment(spanOf(offer.proposedAt, offer.durationMin));
   const hindrance = !busy && hindranceTo(request, offer);
+  const showEnd = () => door.valid && scroller.current?.scrollToEnd();
 
   if (hindrance) {
     return (
@@ -117,7 +117,7 @@ function OfferCheckout({ request, offer, navigation }) {
             <DoorFields form={door} city={request.city} district={request.district} addressRef={address} />
           ) : null}
           <QueryState query={config}>{({ cardFormUrl }) => <CardEntry ref={card} url={cardFormUrl} />}</QueryState>
-          {failure && door.valid ? (
+          {failure ? (
             <View onLayout={showEnd}>
               <Notice tone="red" text={failure} />
             </View>
