@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { postMessage } from '#backend/chat/post.js';
 import { assertAccessible, enlargeText, onScreen, shoot, shown } from './support/looks.js';
 import { openStage } from './support/stage.js';
 
@@ -69,4 +71,92 @@ test('staff sign in, view a document, and approve one category and reject anothe
   await shown(page, 'Nobody is waiting').waitFor();
   await press(page, 'Sign out');
   await onScreen(page, 'Staff sign-in');
+});
+
+test('staff settle a dispute, record the payout, handle a report and suspend the expert, all on the record', async () => {
+  const { server } = stage;
+  const expert = await server.expert({ name: 'Işıl Çağrı Örnek', iban: 'TR330006100519786457841326' });
+  const { client, request, appointment } = await server.book({ expert, paymentToken: 'test_refund_fails_once' });
+  const coming = await server.book({ expert, offer: { proposedAt: server.at(6, '14:00') } });
+  const message = { id: randomUUID(), requestId: request.id, body: 'Sonraki seansı <b>elden</b> ödeyin.' };
+  await postMessage(server.ctx, { ...message, senderId: expert.id, recipientId: client.id });
+  await stage.setClock(appointment.endsAt);
+  await client.post(`/appointments/${appointment.id}/dispute`, { reason: 'Seans yarım saat sürdü.' });
+  const report = await client.post(`/requests/${request.id}/threads/${expert.id}/report`, { reason: 'Nakit istedi.' });
+
+  const page = await stage.open(null, '/staff');
+  const follow = (name) => page.getByRole('link', { name }).click();
+  await page.getByLabel('E-posta adresi').fill((await server.staff()).email);
+  await press(page, 'Kod gönder');
+  await page.getByLabel('Giriş kodu').fill('000000');
+  await press(page, 'Giriş yap');
+
+  await follow('İtirazlar');
+  await follow(appointment.reference);
+  await shown(page, 'Seans yarım saat sürdü.').waitFor();
+  await page.getByLabel('Toplam iade').fill('2.000');
+  await press(page, 'Tamamlandı');
+  await shown(page, 'İade, randevunun ücretini aşamaz.').waitFor();
+  await inspect(page, 'dispute');
+  await page.getByLabel('Toplam iade').fill('500');
+  await press(page, 'Tamamlandı');
+  await page.getByRole('status').waitFor();
+  const { status, refundTRY } = await client.get(`/appointments/${appointment.id}`);
+  assert.deepEqual([status, refundTRY], ['completed', 500]);
+
+  await stage.setClock(server.now());
+  await follow('Bekleyen iadeler');
+  await shown(page, `₺500 · Örnek Danışan · ${appointment.reference}`).waitFor();
+  await inspect(page, 'refunds');
+
+  await follow('Uzman ödemeleri');
+  await page.getByLabel('Havale referansı').fill('EFT-1');
+  await inspect(page, 'payouts');
+  await press(page, '₺1.000 gönderildi olarak kaydet');
+  await page.getByRole('status').waitFor();
+  const { dueTRY, paidTRY } = await expert.get('/earnings');
+  assert.deepEqual([dueTRY, paidTRY], [0, 1000]);
+
+  await follow('Şikâyetler');
+  await follow('Sohbet: Işıl');
+  await shown(page, message.body).waitFor();
+  await inspect(page, 'chat-report');
+  await press(page, 'Şikâyeti kapat');
+  await page.getByRole('status').waitFor();
+
+  await follow('Uzman ara');
+  await page.getByLabel('Ad veya e-posta adresi').fill('cagri ISIL');
+  await press(page, 'Ara');
+  await page.waitForURL(/words=/);
+  await inspect(page, 'search');
+  await follow('Işıl Çağrı Örnek');
+  await page.getByRole('checkbox').check();
+  await inspect(page, 'suspension');
+  await press(page, 'Askıya al');
+  await shown(page, 'Askıya alındı').waitFor();
+  const cancelled = await coming.client.get(`/appointments/${coming.appointment.id}`);
+  assert.deepEqual([cancelled.status, cancelled.refundTRY], ['cancelled', 1500]);
+  await follow('English');
+  await press(page, 'Lift the suspension');
+  await page.getByRole('checkbox').waitFor();
+
+  const log = await server.ctx.db
+    .selectFrom('auditLog')
+    .select('action')
+    .where('subjectId', 'in', [appointment.id, expert.id, report.id])
+    .orderBy('seq')
+    .execute();
+  assert.deepEqual(
+    [...new Set(log.map(({ action }) => action))],
+    [
+      'verification.approved',
+      'dispute.viewed',
+      'dispute.settled',
+      'payout.recorded',
+      'report_read',
+      'report_closed',
+      'expert.suspended',
+      'expert.reinstated',
+    ],
+  );
 });

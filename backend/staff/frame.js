@@ -17,12 +17,14 @@ export const problemNote = (text, problem) =>
 /** Ties a field to the note about it. */
 export const blamed = (problem) => Boolean(problem) && html`aria-invalid="true" aria-describedby="problem" autofocus`;
 
-const queueLinks = (text) => [
-  html`<a href="/staff">${text.queue}</a>`,
-  ...['disputes', 'reports', 'payouts', 'refunds'].map(
-    (name) => html`<a href="/staff/${name}">${text.visits[name]}</a>`,
-  ),
-];
+function sections(text, path) {
+  const queues = ['disputes', 'reports', 'payouts', 'refunds'].map((name) => [`/staff/${name}`, text.visits[name]]);
+  const links = [['/staff', text.approvals], ...queues, ['/staff/experts', text.search.title]];
+  const [current] = links.findLast(([href]) => path.startsWith(href));
+  return html`<nav>
+    ${links.map(([href, name]) => html`<a href="${href}" aria-current="${String(href === current)}">${name}</a>`)}
+  </nav>`;
+}
 
 export function framed(text, user, { title, path, body }) {
   const other = text.otherLanguage;
@@ -42,7 +44,7 @@ export function framed(text, user, { title, path, body }) {
           <a href="${path}?language=${other.code}" lang="${other.code}">${other.name}</a>
           ${user && html`<form method="post" action="/staff/sign-out"><button class="quiet">${text.signOut}</button></form>`}
         </header>
-        <main>${user && html`<nav class="actions">${queueLinks(text)}</nav>`}${body}</main>
+        <main>${user && sections(text, path)}${body}</main>
       </body>
     </html>`;
 }

@@ -22,6 +22,7 @@ body {
   overflow-wrap: anywhere;
 }
 header,
+nav,
 .row,
 .actions {
   display: flex;
@@ -79,6 +80,24 @@ a {
   outline: 3px solid var(--brand);
   outline-offset: 2px;
 }
+nav a {
+  border-bottom: 3px solid transparent;
+  color: var(--soft);
+  font-weight: 600;
+  text-decoration: none;
+}
+nav a:hover,
+nav [aria-current='true'] {
+  border-color: var(--brand);
+  color: var(--ink);
+}
+.actions {
+  gap: 8px;
+}
+.iban {
+  font-variant-numeric: tabular-nums;
+  user-select: all;
+}
 .brand {
   margin-right: auto;
   color: var(--ink);
@@ -124,6 +143,16 @@ button {
   background: none;
   color: inherit;
   font: inherit;
+}
+input[type='checkbox'] {
+  flex: none;
+  width: 24px;
+  accent-color: var(--red);
+}
+.confirm {
+  display: flex;
+  align-items: center;
+  gap: 12px;
 }
 textarea {
   resize: vertical;

@@ -10,6 +10,7 @@ import { sendCode } from '../accounts/codes.js';
 import { pageQuery } from '../core/paging.js';
 import { badInput, forbidden, found } from '../core/problem.js';
 import { sendDocument } from '../experts/documents.js';
+import { expertSearchQuery, findExperts } from '../experts/search.js';
 import { decideVerification, expertForStaff, verificationQueue } from '../experts/verification.js';
 import { asProblem } from '../http/errors.js';
 import { originOf } from '../http/mountRoute.js';
@@ -17,6 +18,7 @@ import { expertPage } from './expertPage.js';
 import { framed } from './frame.js';
 import { codePage, emailPage, problemPage, queuePage } from './pages.js';
 import { reportDesk } from './reportDesk.js';
+import { searchPage } from './searchPage.js';
 import { cookieOptions, signInStaff, signOutStaff, staffSession } from './session.js';
 import { TEXTS } from './texts.js';
 import { visitDesk } from './visitDesk.js';
@@ -87,6 +89,11 @@ async function workPages(app, { ctx }) {
   app.get('/', async ({ query }, reply) =>
     show(reply, queuePage, await verificationQueue(ctx, valid(pageQuery, query))),
   );
+
+  app.get('/experts', async ({ query, session }, reply) => {
+    const search = valid(expertSearchQuery, query);
+    return show(reply, searchPage, { ...search, ...(await findExperts(ctx, session.user, search)) });
+  });
 
   app.get('/experts/:id', async (request, reply) =>
     show(reply, expertPage, { expert: await expertForStaff(ctx, idOf(request)), saved: 'saved' in request.query }),

@@ -29,7 +29,8 @@ test('only staff get in', async () => {
     assert.deepEqual([reply.status, cookieOf(reply)], [status, undefined]);
   }
   for (const cookie of ['', `yanimda_staff=${expert.token}.${expert.refreshToken}`]) {
-    for (const path of ['', `/experts/${expert.id}`, `/documents/${documents[0].id}`]) {
+    const lists = ['', '/experts', '/disputes', '/reports', '/payouts', '/refunds'];
+    for (const path of [...lists, `/experts/${expert.id}`, `/documents/${documents[0].id}`]) {
       assert.equal((await visit(path, { cookie })).headers.get('location'), '/staff/sign-in');
     }
   }
@@ -63,6 +64,25 @@ test('a document opens as the file it is, uncached and on the record', async () 
   assert.deepEqual(sent, ['application/pdf', 'no-store', 'nosniff']);
   const log = await server.ctx.db.selectFrom('auditLog').select('detail').where('subjectId', '=', expert.id).execute();
   assert.deepEqual(log, [{ detail: { documentId: id } }]);
+});
+
+test('an expert is found by any words of the name or by email, however typed, a page at a time', async () => {
+  const first = await server.expert({ approved: false, name: 'İlkay Işık' });
+  const second = await server.expert({ approved: false, name: 'Işık Öztürk' });
+  const cookie = cookieOf(await enter());
+  async function search(query) {
+    const page = await (await visit(`/experts?${new URLSearchParams(query)}`, { cookie })).text();
+    const ids = [...page.matchAll(/experts\/([\w-]{36})/g)].map(([, id]) => id);
+    return { ids, cursor: page.match(/cursor=([\w-]+)/)?.[1] };
+  }
+  for (const words of [' isik  ILKAY ', 'İLKAY', first.email.toUpperCase()]) {
+    assert.deepEqual((await search({ words })).ids, [first.id]);
+  }
+  for (const words of ['%', 'staff@example.com']) assert.deepEqual((await search({ words })).ids, []);
+  assert.equal((await search({ words: '', limit: 2 })).ids.length, 2);
+  const top = await search({ words: 'ışık', limit: 1 });
+  const rest = await search({ words: 'ışık', cursor: top.cursor });
+  assert.deepEqual([...top.ids, ...rest.ids].sort(), [first.id, second.id].sort());
 });
 
 test('a sign-in outlasts its first token, and ends at sign-out', async () => {

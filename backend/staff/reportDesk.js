@@ -6,7 +6,7 @@ import { reportPage, reportsPage } from './reportPages.js';
 /** The panel's pages for reports. Its options are the panel's own form helpers. */
 export async function reportDesk(app, { ctx, show, valid, idOf }) {
   app.get('/reports', async ({ query }, reply) =>
-    show(reply, reportsPage, await openReports(ctx, valid(pageQuery, query))),
+    show(reply, reportsPage, { ...(await openReports(ctx, valid(pageQuery, query))), saved: 'saved' in query }),
   );
 
   app.get('/reports/:id', async (request, reply) =>
@@ -19,6 +19,6 @@ export async function reportDesk(app, { ctx, show, valid, idOf }) {
 
   app.post('/reports/:id', async (request, reply) => {
     await closeReport(ctx, request.session.user, idOf(request), valid(reportOutcomeSchema, request.body));
-    return reply.redirect('/staff/reports', 303);
+    return reply.redirect('/staff/reports?saved', 303);
   });
 }

@@ -32,21 +32,23 @@ export const disputesPage = queue(
 
 export const refundsPage = queue(
   'refunds',
-  (text, { id, gatewayRef, amountTRY, attempts, retryAt }) =>
+  (text, { id, gatewayRef, reference, clientName, amountTRY, attempts, retryAt }) =>
     html`<div class="card">
-      <strong>${lira(text, amountTRY)} · ${gatewayRef ?? id}</strong>
+      <strong>${[lira(text, amountTRY), clientName, reference].filter(Boolean).join(' · ')}</strong>
+      <small>${text.visits.gatewayRef}: ${gatewayRef ?? id}</small>
       <small>${text.visits.attempts(attempts, moment(retryAt))}</small>
     </div>`,
 );
 
-export const payoutsPage = queue('payouts', (text, { expertId, name, dueTRY, iban }, typed) => {
-  const transfer = html`<p>${iban}</p>
+export const payoutsPage = queue('payouts', (text, { expertId, name, dueTRY, visitCount, iban }, typed) => {
+  const transfer = html`<p class="iban">${iban?.replace(/.{4}/g, '$& ')}</p>
     <input type="hidden" name="amountTRY" value="${dueTRY}" />
     <label for="${expertId}">${text.visits.reference}</label>
     <input id="${expertId}" name="reference" required value="${typed?.expertId === expertId && typed.reference}" />
     <button>${text.visits.recordPayout(lira(text, dueTRY))}</button>`;
-  return html`<form class="card" method="post" action="/staff/payouts/${expertId}">
+  return html`<form class="card" method="post" action="/staff/payouts/${expertId}" aria-label="${name}">
     <div class="row"><a href="/staff/experts/${expertId}">${name}</a><strong>${lira(text, dueTRY)}</strong></div>
+    <small>${text.visits.dueFor(visitCount)}</small>
     ${iban ? transfer : html`<p class="note pending">${text.visits.noIban}</p>`}
   </form>`;
 });
@@ -88,7 +90,7 @@ export function disputePage(text, { dispute, typed = {}, problem }) {
       <h1>${dispute.reference}</h1>
       <p>${moment(dispute.startsAt)} · ${words.price}: ${lira(text, dispute.priceTRY)}</p>
       ${['client', 'expert'].map((side) => html`<p>${words.actors[side]}: ${dispute[side].name} · ${dispute[side].email}</p>`)}
-      <a href="/staff/experts/${dispute.expert.id}">${dispute.expert.name}</a>
+      <a href="/staff/experts/${dispute.expert.id}">${text.reports.openExpert}</a>
       <ul>
         ${dispute.history.map((event) => eventRow(text, event))}
       </ul>
@@ -98,10 +100,15 @@ export function disputePage(text, { dispute, typed = {}, problem }) {
 }
 
 export function suspensionCard({ visits: words }, { id, suspended }) {
-  const suspend = html`<label class="row"><span>${words.suspendSure}</span><input type="checkbox" required /></label>
-    <button class="danger">${words.suspend}</button>`;
+  const suspend = html`<label class="confirm"><input type="checkbox" required />${words.suspendSure}</label>
+    <div class="actions"><button class="danger">${words.suspend}</button></div>`;
   return html`<form class="card" method="post" action="/staff/experts/${id}/${suspended ? 'reinstate' : 'suspend'}">
     <h2>${words.suspension}</h2>
-    ${suspended ? html`<button>${words.reinstate}</button>` : suspend}
+    ${
+      suspended
+        ? html`<p>${words.suspendedNow}</p>
+            <div class="actions"><button>${words.reinstate}</button></div>`
+        : suspend
+    }
   </form>`;
 }

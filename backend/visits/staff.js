@@ -51,7 +51,9 @@ export async function stuckRefunds(ctx, { cursor, limit }) {
   const last = readCursor(cursor, 'id');
   const rows = await allRows(
     ctx,
-    sql`select id, gateway_ref, refund_owed - refund_paid as amount, refund_attempts as attempts, refund_at as retry_at
+    sql`select id, gateway_ref, refund_owed - refund_paid as amount, refund_attempts as attempts, refund_at as retry_at,
+          (select name from users where id = payments.client_id) as client_name,
+          (select reference from appointments where payment_id = payments.id) as reference
         from payments where refund_at is not null and refund_attempts > 0 and refund_owed > refund_paid
         ${last ? sql`and id > ${last[0]}` : sql``} order by id limit ${limit + 1}`,
   );
