@@ -37,6 +37,8 @@ export const profileTexts = {
         categories: 'Uzmanlık alanlarınız',
         cities: 'Çalıştığınız şehirler',
         added: 'Yeni alan, belgesini yükleyip onay aldığınızda açılır. Onaylı alanlarınızda çalışmaya devam edersiniz.',
+        check: 'Lütfen kontrol edin: {{fields}}',
+        dropped: 'Çıkardığınız alanın onayı ve fiyatları silinir. Yeniden eklerseniz tekrar incelenir.',
         pricesHint:
           'Verdiğiniz hizmetlere fiyat yazın, diğerlerini boş bırakın. Fiyatı her teklifte değiştirebilirsiniz.',
         noPrices: 'En az bir hizmete fiyat yazın.',
@@ -47,7 +49,7 @@ export const profileTexts = {
       },
       documents: {
         title: 'Belgelerinizi yükleyin',
-        lead: 'PDF veya fotoğraf olabilir. Her dosya en fazla 10 MB.',
+        lead: 'PDF veya fotoğraf, her biri en fazla 10 MB.',
         identity: 'Kimlik belgesi',
         certificate: '{{category}} belgesi',
         identityHint: 'Kimlik kartı, sürücü belgesi veya pasaport.',
@@ -180,6 +182,8 @@ export const profileTexts = {
         categories: 'Your categories',
         cities: 'Cities you work in',
         added: 'A new category opens once its certificate is uploaded and approved. Your approved ones go on working.',
+        check: 'Please check: {{fields}}',
+        dropped: 'A category that you remove loses its approval and prices. Adding it back needs a new review.',
         pricesHint: 'Price the services you offer and leave the rest empty. You can change the price in each offer.',
         noPrices: 'Give at least one service a price.',
         refund: 'Your late cancellation terms',

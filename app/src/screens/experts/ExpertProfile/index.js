@@ -89,7 +89,8 @@ export function ExpertProfileScreen({ route, navigation }) {
       </Page>
     );
 
-  const [category] = expert.data.categories;
+  const { categories } = expert.data;
+  const category = categories.length === 1 ? categories[0] : undefined;
   const footer =
     requestId && offerId ? (
       <OfferBar
@@ -99,12 +100,7 @@ export function ExpertProfileScreen({ route, navigation }) {
         onAccept={() => navigation.navigate('Checkout', { requestId, offerId })}
       />
     ) : (
-      <>
-        <ActionButton title={t('experts.request')} onPress={() => navigation.navigate('NewRequest', { category })} />
-        <Txt variant="caption" tone="inkSoft" center>
-          {t('experts.requestHint')}
-        </Txt>
-      </>
+      <ActionButton title={t('experts.request')} onPress={() => navigation.navigate('NewRequest', { category })} />
     );
   return (
     <ListPage

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../atoms/Flex';
 import { Portrait } from '../../../atoms/Portrait';
 import { StatusPill } from '../../../atoms/StatusPill';
@@ -16,9 +17,9 @@ export function cityList(cities) {
 export function ExpertIdentity({ expert, large }) {
   const { t } = useTranslation();
   return (
-    <Row top gap={large ? 'lg' : 'md'}>
+    <Row top wrap gap={large ? 'lg' : 'md'}>
       <Portrait name={expert.name} photo={expert.photoUrl} size={large ? 80 : 56} />
-      <Column gap="xs" grow>
+      <Column gap="xs" style={styles.words}>
         <Txt variant={large ? 'title' : 'heading'} level={large ? 2 : undefined}>
           {expert.name}
         </Txt>
@@ -34,3 +35,6 @@ export function ExpertIdentity({ expert, large }) {
     </Row>
   );
 }
+
+// Where the words have less room than this, they drop under the portrait, so that large text breaks no word.
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 190 } });

@@ -36,7 +36,15 @@ function Walkthrough({ profile, draft }) {
   }
   if (!Step) {
     return (
-      <Page footer={<ActionButton title={t('application.toFeed')} onPress={() => openScreen('Feed')} />}>
+      <Page
+        footer={
+          <ActionButton
+            variant={applicationStage(profile) === 'approved' ? 'solid' : 'outline'}
+            title={t('application.toFeed')}
+            onPress={() => openScreen('Feed')}
+          />
+        }
+      >
         <ApplicationStatus profile={profile} onResume={() => go('documents')} />
       </Page>
     );

@@ -8,15 +8,15 @@ import { StepPage } from './StepPage';
 
 export function DocumentsStep({ profile, frame, onDone }) {
   const { t } = useTranslation();
-  const [attempted, setAttempted] = useState(false);
+  const [refused, setRefused] = useState(null);
   const stage = applicationStage(profile);
   const unfinished = stage === 'needs_documents' && Boolean(frame.progress);
   return (
     <StepPage
       name="documents"
       frame={frame}
-      failure={attempted && unfinished ? t('application.documents.missing') : undefined}
-      onSubmit={() => (unfinished ? setAttempted(true) : onDone())}
+      failure={refused === profile.documents ? t('application.documents.missing') : undefined}
+      onSubmit={() => (unfinished ? setRefused(profile.documents) : onDone())}
     >
       {stage === 'rejected' ? (
         <Notice tone="red" title={profile.rejectReason} text={t('application.documents.resubmit')} />

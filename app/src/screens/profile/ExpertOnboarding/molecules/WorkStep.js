@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CATEGORY_IDS } from '#rules/categories.js';
 import { PROVINCES } from '#rules/places.js';
 import { expertProfileSchema } from '#rules/schemas/expert.js';
@@ -15,6 +16,7 @@ import { ChoiceChips } from '../../../../molecules/ChoiceChips';
 import { Notice } from '../../../../molecules/Notice';
 import { Section } from '../../../../molecules/Section';
 import { PickerField } from '../../../../organisms/PickerSheet';
+import { SPACE } from '../../../../theme';
 import { PriceEditor } from './PriceEditor';
 import { RestoredNotice } from './RestoredNotice';
 import { StepPage } from './StepPage';
@@ -46,8 +48,25 @@ function RefundTerms({ value, onChange }) {
   );
 }
 
+/** The step is several screens long, so the words by the button name the fields at fault. */
+function faultyFields(form, t, language) {
+  const labels = {
+    categories: t('application.work.categories'),
+    cities: t('application.work.cities'),
+    basePrices: t('experts.prices'),
+    clinicAddress: t('experts.clinic'),
+    iban: 'IBAN',
+  };
+  const row = form.values.basePrices.find((_, index) => form.errorOf(`basePrices[${index}]`));
+  if (row) labels.basePrices = serviceById(row.service).name[language];
+  return Object.keys(labels)
+    .filter((name) => form.errorOf(name))
+    .map((name) => labels[name])
+    .join(', ');
+}
+
 export function WorkStep({ profile, draft, frame, onDone }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const user = useUser();
   const save = useSaveProfile();
   const first = !profile.categories.length;
@@ -59,6 +78,9 @@ export function WorkStep({ profile, draft, frame, onDone }) {
     icon: CATEGORY_LOOKS[value].icon,
   }));
   const added = categories.some((category) => !profile.categories.includes(category));
+  const dropped = profile.approvedCategories.some((category) => !categories.includes(category));
+  const fields = faultyFields(form, t, i18n.language);
+  const failure = form.failure && fields ? t('application.work.check', { fields }) : form.failure;
 
   const chooseCategories = (next) =>
     form.change({
@@ -75,7 +97,7 @@ export function WorkStep({ profile, draft, frame, onDone }) {
     });
 
   return (
-    <StepPage name="work" frame={frame} failure={form.failure} busy={form.busy} onSubmit={submit}>
+    <StepPage name="work" frame={frame} failure={failure} busy={form.busy} onSubmit={submit}>
       <RestoredNotice form={form} profile={profile} />
       <Surface gap="lg">
         <ChoiceChips
@@ -84,8 +106,10 @@ export function WorkStep({ profile, draft, frame, onDone }) {
           label={t('application.work.categories')}
           options={options}
           onChange={chooseCategories}
+          chipStyle={styles.category}
         />
         {added && profile.verification === 'approved' ? <Notice text={t('application.work.added')} /> : null}
+        {dropped ? <Notice tone="amber" text={t('application.work.dropped')} /> : null}
         <PickerField
           {...form.field('cities')}
           multiple
@@ -127,3 +151,7 @@ export function WorkStep({ profile, draft, frame, onDone }) {
     </StepPage>
   );
 }
+
+const styles = StyleSheet.create({
+  category: { flexGrow: 1, minWidth: '45%', justifyContent: 'flex-start', paddingHorizontal: SPACE.cards },
+});
