@@ -26,12 +26,15 @@ async function upload(page, button, buffer) {
 }
 
 async function assertFitsWhenEnlarged(page) {
+  const usual = page.viewportSize();
   await enlargeText(page);
   const cutOff = () =>
     [...document.querySelectorAll('[role=main] :is([dir=auto], input)')]
       .filter((node) => node.getBoundingClientRect().right > innerWidth + 1)
       .map((node) => node.textContent || node.ariaLabel);
   assert.deepEqual(await page.evaluate(cutOff), []);
+  await page.evaluate(() => (document.documentElement.style.fontSize = ''));
+  await page.setViewportSize(usual);
 }
 
 test('a new expert applies, is rejected, resubmits, is approved, and is found from a nearby city', async () => {
@@ -53,17 +56,18 @@ test('a new expert applies, is rejected, resubmits, is approved, and is found fr
   await press(page, 'Devam et');
 
   await press(page, 'Fizyoterapist', 'checkbox');
+  await shoot(page, 'apply-categories');
   await box(page, 'Fizyoterapi seansı').fill('1.250');
   await box(page, 'Manuel terapi').fill('50');
   await press(page, 'Ücretin yarısı iade edilir', 'radio');
   await press(page, 'Devam et');
   await shown(page, 'Ücret en az ₺100 olmalıdır.').waitFor();
+  await shown(page, 'Lütfen kontrol edin: Manuel terapi').waitFor();
   await inspect(page, 'apply-work');
   await page.reload();
   assert.equal(await box(page, 'Fizyoterapi seansı').inputValue(), '1.250');
   await box(page, 'Manuel terapi').fill('1500 TL');
-  await box(page, 'Manuel terapi').scrollIntoViewIfNeeded();
-  await shoot(page, 'apply-prices');
+  await assertFitsWhenEnlarged(page);
   await press(page, 'Devam et');
 
   await press(page, 'Başvuruyu tamamla');
@@ -174,4 +178,32 @@ test('an approved expert edits prices and availability, and is asked before losi
   });
   assert.equal(basePrices.find((row) => row.service === 'physio_manual').priceTRY, 2345);
   assert.deepEqual([bio, clinicAddress, verification], [before.bio, before.clinicAddress, 'approved']);
+});
+
+test('a profile shows the spread of its ratings and loads reviews page by page', async () => {
+  const expert = await stage.server.expert();
+  const reviews = [
+    { rating: 5, text: 'Annemle çok sabırlı ilgilendi, her hareketi tek tek anlattı.' },
+    { rating: 4, text: 'Saatinde geldi.' },
+  ];
+  let client;
+  for (const review of reviews) {
+    const booking = await stage.server.book({ expert });
+    const path = `/appointments/${booking.appointment.id}`;
+    client = booking.client;
+    await stage.setClock(booking.appointment.endsAt);
+    await expert.post(`${path}/complete`, {});
+    await client.post(`${path}/review`, review);
+  }
+  const page = await stage.open(client, '/experts');
+  await page.route('**/reviews*', (route) => {
+    const url = new URL(route.request().url());
+    url.searchParams.set('limit', '1');
+    return route.continue({ url: url.href });
+  });
+  await page.goto(`/experts/${expert.id}`);
+  await page.getByRole('img', { name: '4 yıldız: 1 değerlendirme' }).scrollIntoViewIfNeeded();
+  for (const { text } of reviews.toReversed()) await shown(page, text).scrollIntoViewIfNeeded();
+  await shown(page, '4,5').waitFor();
+  await inspect(page, 'expert-reviews');
 });

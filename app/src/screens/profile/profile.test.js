@@ -6,6 +6,11 @@ import { scriptServer } from '../../../testing/scriptedServer';
 import { beginSession } from '../../api/transport/session';
 import { ExpertOnboardingScreen } from './ExpertOnboarding';
 
+// As on a phone, React Native's FormData is in place before axios loads and takes note of it.
+jest.mock('axios', () => {
+  globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
+  return jest.requireActual('axios');
+});
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
@@ -20,7 +25,6 @@ const profile = {
 };
 
 test('on a phone, documents go up by their URI, after their fields, from files or photos', async () => {
-  globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
   await beginSession({ sessionToken: 's', refreshToken: 'r', user });
   const calls = scriptServer({ 'GET /me/expert-profile': () => [200, profile], 'POST /me/documents': () => [200, {}] });
   const uploads = () => calls.filter((call) => call.route === 'POST /me/documents').map((call) => call.body.getParts());
