@@ -83,6 +83,7 @@ a {
 nav a {
   border-bottom: 3px solid transparent;
   color: var(--soft);
+  font-size: 0.875rem;
   font-weight: 600;
   text-decoration: none;
 }
@@ -97,6 +98,12 @@ nav [aria-current='true'] {
 .iban {
   font-variant-numeric: tabular-nums;
   user-select: all;
+}
+[aria-invalid] {
+  scroll-margin-bottom: 8rem;
+}
+small + .note {
+  margin-top: 6px;
 }
 .brand {
   margin-right: auto;
