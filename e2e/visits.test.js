@@ -23,7 +23,7 @@ for (const [name, offset, terms, refundTRY] of [
   ['a late', -3 * HOUR, '%50 iade', 750],
 ]) {
   test(`${name} cancellation shows its refund, goes through chat and is applied by the expert`, async () => {
-    const { clientPage, expertPage, read } = await openVisit(offset);
+    const { clientPage, expertPage, appointment, read } = await openVisit(offset);
     await press(clientPage, 'Değişiklik veya iptal iste');
     await clientPage.getByRole('tab', { name: 'İptal et' }).click();
     await shown(sheetOf(clientPage), terms).waitFor();
@@ -38,6 +38,9 @@ for (const [name, offset, terms, refundTRY] of [
     await sheetOf(expertPage).waitFor({ state: 'hidden' });
     const cancelled = await read();
     assert.deepEqual([cancelled.status, cancelled.refundTRY], ['cancelled', refundTRY]);
+    await clientPage.goto(`/appointments/${appointment.id}`);
+    await press(clientPage, 'Talebi yeniden gönder');
+    assert.equal(await clientPage.getByRole('textbox', { name: 'İhtiyacınız' }).inputValue(), appointment.need);
   });
 }
 

@@ -25,7 +25,6 @@ const SCREENS = {
   Course: screen(BOTH, 'courses/:courseId', () => require('../screens/booking/Course').CourseScreen),
   AppointmentDetail: screen(BOTH, 'appointments/:appointmentId', () => require('../screens/appointments/AppointmentDetail').AppointmentDetailScreen),
   Chat: screen(BOTH, 'chat/:requestId/:expertId', () => require('../screens/chat/Chat').ChatScreen),
-  VideoCall: screen(BOTH, 'call/:appointmentId', () => require('../screens/call/VideoCall').VideoCallScreen),
   SendOffer: screen(EXPERT, 'requests/:requestId/offer', () => require('../screens/jobs/SendOffer').SendOfferScreen),
   Earnings: screen(EXPERT, 'earnings', () => require('../screens/jobs/Earnings').ExpertEarningsScreen),
   ExpertOnboarding: screen(EXPERT, 'onboarding', () => require('../screens/profile/ExpertOnboarding').ExpertOnboardingScreen),

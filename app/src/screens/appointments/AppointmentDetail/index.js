@@ -18,7 +18,7 @@ import { VisitOverview } from './molecules/VisitOverview';
 
 const JUST_BOOKED = 5 * MINUTE;
 
-function NextSteps({ appointment: { id, requestId, expertId }, viewer }) {
+function NextSteps({ appointment: { id, requestId, expertId, category, status }, viewer }) {
   const { t } = useTranslation();
   const button = { variant: 'outline', size: 'small', style: { flexGrow: 1 } };
   return (
@@ -35,6 +35,14 @@ function NextSteps({ appointment: { id, requestId, expertId }, viewer }) {
           icon="repeat"
           title={t('visit.again')}
           onPress={() => openScreen('BookAgain', { appointmentId: id })}
+        />
+      ) : null}
+      {viewer === 'client' && status === 'cancelled' ? (
+        <ActionButton
+          {...button}
+          icon="send"
+          title={t('visit.postAgain')}
+          onPress={() => openScreen('NewRequest', { category, from: requestId })}
         />
       ) : null}
     </Row>

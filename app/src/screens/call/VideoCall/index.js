@@ -1,5 +1,0 @@
-import { Page } from '../../../organisms/Page';
-
-export function VideoCallScreen() {
-  return <Page />;
-}
