@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { ratingAverage } from '#rules/rating.js';
 
+export const PHOTO_PATH = '/api/v1/photos/';
+
 /** What `expertCard` reads, from a user `eu` and their profile `p`. */
 export const CARD_COLUMNS = sql.raw(
   'eu.id as expert_id, eu.name as expert_name, eu.is_sample, p.photo_id, p.rating_sum, p.rating_count, p.live_categories',
@@ -10,7 +12,7 @@ export const CARD_COLUMNS = sql.raw(
 export const expertCard = (row) => ({
   id: row.expertId,
   name: row.expertName,
-  photoUrl: row.photoId ? `/api/v1/photos/${row.photoId}` : null,
+  photoUrl: row.photoId ? PHOTO_PATH + row.photoId : null,
   ratingAvg: ratingAverage(row.ratingSum, row.ratingCount),
   ratingCount: row.ratingCount,
   verified: row.liveCategories.length > 0,

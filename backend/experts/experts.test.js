@@ -91,6 +91,7 @@ test('a photo is resized and loses its location, and the one it replaces is gone
   await assert.rejects(expert.upload('/me/photo', {}, vast), { fields: { file: 'too_many_pixels' } });
   const shown = await client.get(`/experts/${expert.id}`);
   assert.deepEqual([shown.photoUrl, shown.verified], [photoUrl, true]);
+  assert.equal((await expert.get('/me')).photoUrl, photoUrl);
 });
 
 test('approval needs an identity document, a certificate and the very documents that staff named', async () => {

@@ -1,3 +1,4 @@
+import { accountChanged } from '../accounts/sessions.js';
 import { badInput, found } from '../core/problem.js';
 import { expertCard } from './card.js';
 import { admitUpload, discardFile, IMAGE_TYPES, keepFile, openFile } from './files.js';
@@ -27,6 +28,7 @@ export async function savePhoto(ctx, user, file) {
   await keepFile(ctx, await portraitFrom(file), (photoId) =>
     changeStanding(ctx, user.id, async (tx, before) => {
       await tx.db.updateTable('expertProfiles').set({ photoId }).where('userId', '=', user.id).execute();
+      await accountChanged(tx, user.id);
       if (before.photoId) discardFile(tx, before.photoId);
     }),
   );

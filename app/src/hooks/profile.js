@@ -30,4 +30,4 @@ export const useUploadCredential = () => useProfileChange(profile.uploadCredenti
 
 export const useRemoveCredential = () => useProfileChange(profile.removeCredential);
 
-export const profileFeature = { frames: { 'profile.changed': () => [profileKeys.own] } };
+export const profileFeature = { frames: { 'profile.changed': () => [profileKeys.own, accountKeys.me] } };
