@@ -61,6 +61,7 @@ export const offersOf = (ctx, request, expertId) => offersOnAll(ctx, [request], 
 
 const LISTS = { sent: sql`and o.status = 'sent'`, ended: sql`and o.status in ('declined', 'withdrawn')` };
 
+/** Each offer carries its request, so it is listed only while the expert is approved for that category. */
 export async function listOwnOffers(ctx, expertId, { cursor, limit, status }) {
   const rows = await allRows(
     ctx,
@@ -69,7 +70,7 @@ export async function listOwnOffers(ctx, expertId, { cursor, limit, status }) {
           'closeReason', r.close_reason, 'courseId', r.course_id, 'expiresAt', r.expires_at, 'heldUntil', r.held_until) as request
         from ${OFFER_TABLES} join requests r on r.id = o.request_id join users c on c.id = r.client_id
         where o.expert_id = ${expertId} and o.seq < ${seqBefore(cursor)} and o.end_reason is distinct from 'revised'
-          ${LISTS[status] ?? sql``} order by o.seq desc limit ${limit + 1}`,
+          and r.category = any(p.live_categories) ${LISTS[status] ?? sql``} order by o.seq desc limit ${limit + 1}`,
   );
   return pageOf(rows, limit, bySeq, (row) => {
     const { heldUntil, expiresAt, ...request } = row.request;

@@ -128,3 +128,28 @@ test('a request expires at its window’s end in Türkiye or after 14 days, befo
   await server.ctx.worker.drain();
   assert.equal((await expert.get('/offers?status=ended')).items[0].endReason, 'request_expired');
 });
+
+test('the lowest price leaves out an offer whose time was taken or whose expert lost approval', async () => {
+  const client = await server.client();
+  const request = await server.request(client);
+  const [suspended, busy, free] = [await server.expert(), await server.expert(), await server.expert()];
+  await server.offer(suspended, request, { priceTRY: 500 });
+  await server.offer(busy, request, { priceTRY: 900 });
+  await server.offer(free, request, { priceTRY: 2000 });
+  const lowest = async () => (await client.get('/requests')).items[0].lowestPriceTRY;
+  assert.equal(await lowest(), 500);
+  await (await server.staff()).post(`/staff/experts/${suspended.id}/suspend`);
+  await server.book({ expert: busy, offer: { proposedAt: server.at(3, '15:00') } });
+  assert.equal(await lowest(), 900);
+  await server.book({ expert: busy });
+  assert.equal(await lowest(), 2000);
+});
+
+test('an expert who has lost approval sees no request through their list of offers', async () => {
+  const [expert, staff] = [await server.expert(), await server.staff()];
+  await server.offer(expert, await server.request(await server.client()));
+  await staff.post(`/staff/experts/${expert.id}/suspend`);
+  assert.deepEqual((await expert.get('/offers')).items, []);
+  await staff.post(`/staff/experts/${expert.id}/reinstate`);
+  assert.equal((await expert.get('/offers')).items.length, 1);
+});

@@ -2,11 +2,20 @@ import { sql } from 'kysely';
 import { requestStatusAt } from '#rules/states/request.js';
 import { shortName } from '#rules/text.js';
 
-/** Joins `offer_count` and `lowest_price` of the standing offers to a request `r`. */
+/** For an offer `o` on a request `r`: its expert is still approved, and has booked no visit at that time. */
+const STILL_ON_SALE = sql.raw(`exists (
+  select from expert_profiles e, lateral (select coalesce((e.schedule ->> 'gapMin')::integer, 0) * interval '1 minute' as gap) g
+  where e.user_id = o.expert_id and r.category = any(e.live_categories) and not exists (
+    select from appointments a where a.expert_id = o.expert_id and a.status <> 'cancelled'
+      and a.starts_at > o.proposed_at - interval '48 hours' and a.ends_at > o.proposed_at - gap
+      and a.starts_at < o.proposed_at + o.duration_min * interval '1 minute' + gap))`);
+
+/** Joins `offer_count` of the standing offers, and `lowest_price` of those still on sale, to a request `r`. */
 export const offerSummary = (now) =>
   sql`cross join lateral (
-        select count(*) as offer_count, min(price) filter (where proposed_at > ${new Date(now)}) as lowest_price
-        from offers where request_id = r.id and status = 'sent') summary`;
+        select count(*) as offer_count,
+          min(o.price) filter (where o.proposed_at > ${new Date(now)} and ${STILL_ON_SALE}) as lowest_price
+        from offers o where o.request_id = r.id and o.status = 'sent') summary`;
 
 export function standingOf(row, now) {
   const status = requestStatusAt(row, now);
