@@ -1,13 +1,15 @@
 import { sql } from 'kysely';
+import { waitsOn } from '#rules/states/appointment.js';
 import { freeCancellationEnd } from '#rules/states/offer.js';
 import { DAY, MINUTE } from '#rules/time.js';
 import { pageOf, readCursor } from '../core/paging.js';
 import { found } from '../core/problem.js';
 import { allRows, firstRow } from '../db/rows.js';
 import { CARD_COLUMNS, expertCard } from '../experts/card.js';
+import { LIVE_CHANGES } from '../visits/visit.js';
 
 const SELECT = sql`select a.*, r.category, r.district, r.details_sealed, r.course_id, c.name as client_name,
-    pay.gateway_ref, pay.refund_owed, pay.refund_paid, ${CARD_COLUMNS}
+    pay.gateway_ref, pay.refund_owed, pay.refund_paid, ${LIVE_CHANGES} as changes, ${CARD_COLUMNS}
   from appointments a join requests r on r.id = a.request_id join payments pay on pay.id = a.payment_id
   join users c on c.id = a.client_id join users eu on eu.id = a.expert_id join expert_profiles p on p.user_id = a.expert_id`;
 
@@ -44,6 +46,7 @@ function appointmentView(ctx, user, row) {
     refundPending: row.refundPaid < row.refundOwed,
     status: row.status,
     videoRoom: row.status === 'cancelled' ? null : row.videoRoom,
+    waitingOn: row.changes.map((change) => waitsOn(row, change, ctx.clock.now())).filter(Boolean),
     disputedAt: row.disputedAt,
     settledAt: row.settledAt,
     createdAt: row.createdAt,

@@ -9,13 +9,16 @@ import { notify } from '../notifications/notify.js';
 
 export const SYSTEM = { role: 'system' };
 
+/** The live changes of the appointment `a`, as a JSON list. */
+export const LIVE_CHANGES = sql`(select coalesce(json_agg(json_build_object(
+        'id', id, 'askedBy', asked_by, 'kind', kind, 'startsAt', starts_at, 'refundTRY', refund, 'status', status,
+        'createdAt', created_at) order by created_at), '[]')
+      from changes where appointment_id = a.id and status in ('open', 'agreed'))`;
+
 /** Selects appointments, as `a`, in the shape that rules/states/appointment.js reads. */
 export const VISITS = sql`
   select a.*, p.refund_owed, exists (select from reviews where appointment_id = a.id) as reviewed,
-    (select coalesce(json_agg(json_build_object(
-        'id', id, 'askedBy', asked_by, 'kind', kind, 'startsAt', starts_at, 'refundTRY', refund, 'status', status,
-        'createdAt', created_at) order by created_at), '[]')
-      from changes where appointment_id = a.id and status in ('open', 'agreed')) as changes
+    ${LIVE_CHANGES} as changes
   from appointments a join payments p on p.id = a.payment_id`;
 
 export const visitOf = (row) => ({ ...row, priceTRY: row.price, refundTRY: row.refundOwed });

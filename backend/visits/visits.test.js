@@ -112,7 +112,9 @@ test('a proposal needs agreement, which widens the window at midnight in Türkiy
   ]) {
     const proposal = await visit.ask(visit.expert, 'reschedule', startsAt);
     await refused(visit.act('reschedule', { startsAt }), 'time_not_agreed');
+    assert.deepEqual((await visit.read()).waitingOn, ['client']);
     await visit.client.post(`/changes/${proposal.id}/agree`);
+    assert.deepEqual((await visit.read()).waitingOn, ['expert']);
     await refused(visit.act('reschedule', { startsAt: server.at(5, '10:00') }), 'time_not_agreed');
     await visit.act('reschedule', { startsAt });
     assert.equal((await visit.client.get(`/requests/${visit.request.id}`)).windowEnd, lastDay);

@@ -19,6 +19,13 @@ export const openCancellation = (visit) => visit.changes.find((change) => change
 export const agreedMoves = (visit) =>
   visit.changes.filter((change) => change.startsAt && (change.askedBy === 'client' || change.status === 'agreed'));
 
+/** The side whose turn it is. A move that nobody applied before the start waits on nobody. */
+export function waitsOn(visit, change, now) {
+  if (change.kind === 'cancel') return 'expert';
+  if (now >= millis(visit.startsAt)) return null;
+  return change.askedBy === 'expert' && change.status === 'open' ? 'client' : 'expert';
+}
+
 /** When a cancellation that the expert has not applied goes to staff. */
 export const escalationTime = (visit, askedAt) => Math.min(millis(askedAt) + ANSWER_TIME, millis(visit.startsAt));
 

@@ -10,6 +10,7 @@ import { Txt } from '../atoms/Txt';
 import { MODE_ICONS } from '../constants/looks';
 import { useFormat } from '../i18n/format';
 import { ListRow } from '../molecules/ListRow';
+import { WaitingPill } from '../molecules/WaitingPill';
 
 /** The other person of an appointment, for someone in this role. */
 export const counterpartOf = (appointment, role) => (role === 'expert' ? appointment.client : appointment.expert);
@@ -53,6 +54,7 @@ export function VisitCard({ appointment, viewer = 'client', onPress }) {
         </Column>
         <VisitStatus appointment={appointment} />
       </Row>
+      <WaitingPill appointment={appointment} viewer={viewer} />
     </Surface>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { timeOfDay } from '#rules/offerTimes.js';
 import { changeSchema, lastDayToMoveTo } from '#rules/schemas/visit.js';
 import { changeBy, clientRefund, isLate } from '#rules/states/appointment.js';
 import { freeCancellationEnd } from '#rules/states/offer.js';
@@ -12,9 +13,9 @@ import { useFormat } from '../../../../i18n/format';
 import { Notice } from '../../../../molecules/Notice';
 import { QueryState } from '../../../../molecules/QueryState';
 import { Segments } from '../../../../molecules/Segments';
-import { TimeChoices } from '../../../../molecules/TimeChoices';
 import { DayGrid } from '../../../../organisms/DayGrid';
 import { Sheet } from '../../../../organisms/Sheet';
+import { StartChoices } from '../../../jobs/molecules/StartChoices';
 import { RefundFacts } from './RefundFacts';
 
 function NewTime({ visit, now, ...field }) {
@@ -35,7 +36,14 @@ function NewTime({ visit, now, ...field }) {
         max={lastDayToMoveTo(now)}
       />
       <QueryState query={free}>
-        {({ times }) => <TimeChoices {...field} label={t('visitSteps.ask.time')} times={times} />}
+        {({ times }) => (
+          <StartChoices
+            {...field}
+            preferredTimes={[timeOfDay(visit.startsAt)]}
+            label={t('visitSteps.ask.time')}
+            starts={times}
+          />
+        )}
       </QueryState>
     </>
   );

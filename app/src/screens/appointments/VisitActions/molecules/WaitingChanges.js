@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { agreedMoves, cancellationRefund, openCancellation } from '#rules/states/appointment.js';
-import { millis } from '#rules/time.js';
+import { agreedMoves, cancellationRefund, openCancellation, waitsOn } from '#rules/states/appointment.js';
 import { ActionButton } from '../../../../atoms/ActionButton';
 import { Surface } from '../../../../atoms/Surface';
 import { useVisitAction } from '../../../../hooks/visits';
@@ -19,20 +18,20 @@ function AnswerButton({ visit, change, action, variant }) {
   );
 }
 
-function ChangeCard({ visit, change, role, actions, onOpen }) {
+function ChangeCard({ visit, change, role, now, actions, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const own = change.askedBy === role;
   const cancelling = change.kind === 'cancel';
-  const waitsOn = !cancelling && change.askedBy === 'expert' && change.status === 'open' ? 'client' : 'expert';
+  const turn = waitsOn(visit, change, now);
   const canMove = actions.includes('reschedule') && agreedMoves(visit).includes(change) && !openCancellation(visit);
   return (
-    <Surface selected={waitsOn === role} gap="cards">
+    <Surface selected={turn === role} gap="cards">
       <ListRow
         icon={cancelling ? 'calendar-remove-outline' : 'calendar-sync-outline'}
         tone="amber"
         title={t(`visitSteps.waiting.${change.kind}`, { context: own ? 'own' : change.askedBy })}
-        detail={t(`visitSteps.waiting.on.${waitsOn === role ? 'you' : waitsOn}`)}
+        detail={t(`visitSteps.waiting.on.${turn === role ? 'you' : turn}`)}
       />
       {change.startsAt ? <FactRow label={t('visitSteps.ask.time')} value={format.dateTime(change.startsAt)} /> : null}
       {cancelling ? (
@@ -55,10 +54,10 @@ function ChangeCard({ visit, change, role, actions, onOpen }) {
   );
 }
 
-/** Each request that waits, and on whom. A move that nobody applied before the start no longer does. */
+/** Each request that waits, and on whom. */
 export function WaitingChanges(props) {
   const { visit, now } = props;
   return visit.changes
-    .filter((change) => change.kind === 'cancel' || now < millis(visit.startsAt))
+    .filter((change) => waitsOn(visit, change, now))
     .map((change) => <ChangeCard key={change.id} {...props} change={change} />);
 }

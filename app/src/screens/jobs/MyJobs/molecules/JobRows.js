@@ -7,6 +7,7 @@ import { Txt } from '../../../../atoms/Txt';
 import { CATEGORY_LOOKS, MODE_ICONS } from '../../../../constants/looks';
 import { useFormat } from '../../../../i18n/format';
 import { ListRow } from '../../../../molecules/ListRow';
+import { WaitingPill } from '../../../../molecules/WaitingPill';
 import { openScreen } from '../../../../navigation/routes';
 import { SPACE } from '../../../../theme';
 import { useOfferWords } from '../../molecules/offerWords';
@@ -67,6 +68,7 @@ export function VisitRow({ visit, inAgenda }) {
       }
       onPress={() => openScreen('AppointmentDetail', { appointmentId: visit.id })}
     >
+      <WaitingPill appointment={visit} viewer="expert" />
       {visit.disputedAt && !visit.settledAt ? <StatusPill tone="red" icon="flag" text={t('jobs.disputed')} /> : null}
     </JobCard>
   );
