@@ -82,7 +82,7 @@ export function disputePage(text, { dispute, typed = {}, problem }) {
     <textarea id="note" name="note" rows="2">${typed.note}</textarea>
     <p>${words.settleAs}</p>
     <div class="actions">
-      ${FINAL_STATUSES.map((status) => html`<button name="status" value="${status}">${words.events[status]}</button>`)}
+      ${FINAL_STATUSES.map((status) => html`<button name="status" value="${status}">${words.outcomes[status]}</button>`)}
     </div>
   </form>`;
   const body = html`<a href="/staff/disputes">${text.toQueue}</a>

@@ -1,3 +1,5 @@
+import { VISIT_EVENT_NAMES } from '#rules/visitEvents.js';
+
 export const visitStepTexts = {
   tr: {
     visitSteps: {
@@ -117,18 +119,7 @@ export const visitStepTexts = {
       history: {
         title: 'Randevu geçmişi',
         refund: '{{amount}} iade',
-        booked: 'Randevu alındı',
-        cancel_asked: 'İptal istendi',
-        reschedule_asked: 'Saat değişikliği istendi',
-        agreed: 'Öneri kabul edildi',
-        withdrawn: 'İstek geri çekildi',
-        moved: 'Randevu taşındı',
-        cancelled: 'Randevu iptal edildi',
-        completed: 'Görüşme tamamlandı',
-        no_show: 'Danışanın gelmediği bildirildi',
-        disputed: 'İncelemeye alındı',
-        settled: 'Karar verildi',
-        reviewed: 'Değerlendirme yazıldı',
+        ...VISIT_EVENT_NAMES.tr,
       },
     },
     earnings: {
@@ -283,18 +274,7 @@ export const visitStepTexts = {
       history: {
         title: 'History',
         refund: '{{amount}} refund',
-        booked: 'Booked',
-        cancel_asked: 'Cancellation requested',
-        reschedule_asked: 'Another time requested',
-        agreed: 'Proposal agreed to',
-        withdrawn: 'Request taken back',
-        moved: 'Moved',
-        cancelled: 'Cancelled',
-        completed: 'Completed',
-        no_show: 'Marked as a no-show',
-        disputed: 'Sent for a decision',
-        settled: 'Decided',
-        reviewed: 'Reviewed',
+        ...VISIT_EVENT_NAMES.en,
       },
     },
     earnings: {

@@ -1,0 +1,31 @@
+/** What each line of a visit's history is called, in the app and the staff panel. */
+export const VISIT_EVENT_NAMES = {
+  tr: {
+    booked: 'Randevu alındı',
+    cancel_asked: 'İptal istendi',
+    reschedule_asked: 'Saat değişikliği istendi',
+    agreed: 'Öneri kabul edildi',
+    withdrawn: 'İstek geri çekildi',
+    moved: 'Randevu taşındı',
+    cancelled: 'Randevu iptal edildi',
+    completed: 'Görüşme tamamlandı',
+    no_show: 'Danışanın gelmediği bildirildi',
+    disputed: 'İncelemeye alındı',
+    settled: 'Karar verildi',
+    reviewed: 'Değerlendirme yazıldı',
+  },
+  en: {
+    booked: 'Booked',
+    cancel_asked: 'Cancellation requested',
+    reschedule_asked: 'Another time requested',
+    agreed: 'Proposal agreed to',
+    withdrawn: 'Request taken back',
+    moved: 'Moved',
+    cancelled: 'Cancelled',
+    completed: 'Completed',
+    no_show: 'Marked as a no-show',
+    disputed: 'Sent for a decision',
+    settled: 'Decided',
+    reviewed: 'Reviewed',
+  },
+};
