@@ -35,7 +35,11 @@ test('a stranger finds nobody else’s request, offer or appointment', async () 
   const owned = routes.filter((route) => /^\/(requests|feed|offers|appointments)\/:/.test(route.path) && !route.body);
   for (const route of owned.filter(({ path }) => !path.endsWith('unhide'))) {
     for (const role of (route.access ?? Object.keys(strangers)).filter((each) => strangers[each])) {
-      assert.equal((await call(route, strangers[role])).status, 404, `${nameOf(route)} as ${role}`);
+      assert.equal(
+        (await call(route, strangers[role], { query: `?day=${request.windowEnd}` })).status,
+        404,
+        `${nameOf(route)} as ${role}`,
+      );
     }
   }
 });
