@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { freeStarts, timeObstacle } from '#rules/calendar.js';
+import { noticeText } from '#rules/notices.js';
 import {
   agreedMoves,
   changeBy,
@@ -18,6 +19,8 @@ import { flagClashingOffers } from '../offers/flags.js';
 import { nowOf, permit, readVisit, recordEvent, updateVisit, withVisit } from './visit.js';
 
 const CHANGES_PER_SIDE = 50;
+
+const noticeOf = (kind) => (kind === 'cancel' ? 'cancellation_asked' : 'move_asked');
 
 const durationOf = (visit) => (visit.endsAt - visit.startsAt) / MINUTE;
 
@@ -63,7 +66,7 @@ async function insertChange(tx, visit, user, { kind, startsAt }) {
   await recordEvent(tx, visit, user, `${kind}_asked`, {
     startsAt: change.startsAt,
     refundTRY: change.refund,
-    notice: kind === 'cancel' ? 'cancellation_asked' : 'move_asked',
+    notice: noticeOf(kind),
   });
   return change;
 }
@@ -89,7 +92,9 @@ export function askForChange(ctx, user, id, body) {
       requestId: visit.requestId,
       senderId: user.id,
       recipientId: user.role === 'client' ? visit.expertId : visit.clientId,
-      body: body.message,
+      // Without consent a client can still cancel or move, but their own words are not stored.
+      body:
+        user.role === 'client' && !user.healthConsent ? noticeText(noticeOf(body.kind), user.language) : body.message,
       changeId: change.id,
     });
     return changeView(change);
@@ -124,12 +129,33 @@ export function withdrawChange(ctx, user, changeId) {
   });
 }
 
+/** Whether the visit keeps the late terms once moved: it does when the client asked late, and asked first. */
+function lateTermsAfterMove(visit) {
+  const [asked, proposed] = [changeBy(visit, 'client'), changeBy(visit, 'expert')];
+  const expertAskedFirst = asked && proposed && millis(proposed.createdAt) < millis(asked.createdAt);
+  return asked && !expertAskedFirst ? isLate(visit, asked.createdAt) : visit.lateTerms;
+}
+
+/**
+ * An agreed time replaces the one that the client had asked for. If the expert has not applied it by the old start it
+ * goes to staff, so that a visit which nobody came to cannot complete by itself.
+ */
+async function bindToMove(tx, visit, proposal) {
+  const asked = changeBy(visit, 'client');
+  if (asked?.kind === 'reschedule') {
+    await updateVisit(tx, visit, { lateTerms: lateTermsAfterMove(visit) });
+    await setStatus(tx, asked, 'lapsed');
+  }
+  await tx.db.updateTable('changes').set({ escalateAt: visit.startsAt }).where('id', '=', proposal.id).execute();
+}
+
 export function agreeToChange(ctx, user, changeId) {
   return withChange(ctx, user, changeId, 'expert', async (tx, visit, change) => {
     permit(tx, visit, 'agree', user);
     if (change.startsAt && millis(change.startsAt) <= tx.clock.now()) throw wrongState('time_passed');
     // Agreeing to a new time is the opposite of cancelling.
     if (change.startsAt && openCancellation(visit)) await takeBack(tx, visit, user, openCancellation(visit));
+    if (change.startsAt) await bindToMove(tx, visit, change);
     await recordEvent(tx, visit, user, 'agreed', { startsAt: change.startsAt, notice: 'change_agreed' });
     return setStatus(tx, change, 'agreed');
   });
@@ -162,13 +188,10 @@ export function moveVisit(ctx, user, id, { startsAt }) {
     const day = dayOf(span.start);
     await sql`update requests set window_start = least(window_start, ${day}), window_end = greatest(window_end, ${day})
               where id = ${visit.requestId}`.execute(tx.db);
-    const asked = changeBy(visit, 'client');
-    const proposed = changeBy(visit, 'expert');
-    const expertAskedFirst = asked && proposed && millis(proposed.createdAt) < millis(asked.createdAt);
     await updateVisit(tx, visit, {
       startsAt: new Date(span.start),
       endsAt: new Date(span.end),
-      lateTerms: asked && !expertAskedFirst ? isLate(visit, asked.createdAt) : visit.lateTerms,
+      lateTerms: lateTermsAfterMove(visit),
       movedAt: nowOf(tx),
       remindersPassed: 0,
       clientJoinedAt: null,

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DAY } from '#rules/time.js';
+import { wrongState } from '../core/problem.js';
 import { allRows } from '../db/rows.js';
 import { nowOf, permit, recordEvent, withVisit } from './visit.js';
 
@@ -8,6 +9,7 @@ const PROMPT_LIFE = 30 * DAY;
 export function reviewVisit(ctx, user, id, { rating, text }) {
   return withVisit(ctx, user, id, async (tx, visit) => {
     permit(tx, visit, 'review', user);
+    if (text && !user.healthConsent) throw wrongState('consent_required');
     const review = await tx.db
       .insertInto('reviews')
       .values({

@@ -31,7 +31,7 @@ async function claimDeadline(tx, changeId, column) {
   return numUpdatedRows > 0;
 }
 
-const escalateCancellations = sweep(
+const escalateChanges = sweep(
   (now) =>
     sql`select id, appointment_id from changes where status in ('open', 'agreed') and escalate_at <= ${new Date(now)}`,
   async (tx, visit, { id }) => {
@@ -79,4 +79,4 @@ const remindOfVisits = sweep(
   },
 );
 
-export const visitSweeps = { escalateCancellations, remindOfCancellations, settleVisits, remindOfVisits };
+export const visitSweeps = { escalateChanges, remindOfCancellations, settleVisits, remindOfVisits };

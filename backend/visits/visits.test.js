@@ -270,3 +270,36 @@ test('only the two parties reach a visit, each in their own role', async () => {
   await assert.rejects(visit.client.post(`${visit.path}/cancel`), { status: 403 });
   await assert.rejects(expert.get('/staff/payouts'), { status: 403 });
 });
+
+test('an agreed move that is never applied goes to staff instead of completing by itself', async () => {
+  const visit = await booked();
+  const proposal = await visit.ask(visit.expert, 'reschedule', iso(visit.start + 5 * DAY));
+  await visit.client.post(`/changes/${proposal.id}/agree`);
+  await server.setClock(visit.end + 2 * DAY);
+  const { status, disputedAt, settledAt } = await visit.read();
+  assert.deepEqual([status, Boolean(disputedAt), settledAt], ['confirmed', true, null]);
+});
+
+test('agreeing to the expert’s time replaces the client’s own, and a late request keeps the late terms', async () => {
+  const visit = await booked();
+  await server.setClock(visit.start - 3 * HOUR);
+  const [asked, proposed] = [iso(visit.start + 4 * DAY), iso(visit.start + 5 * DAY)];
+  const own = await visit.ask(visit.client, 'reschedule', asked);
+  await server.setClock(server.now() + MINUTE);
+  await visit.client.post(`/changes/${(await visit.ask(visit.expert, 'reschedule', proposed)).id}/agree`);
+  await refused(visit.client.post(`/changes/${own.id}/withdraw`), 'change_not_open');
+  await refused(visit.act('reschedule', { startsAt: asked }), 'time_not_agreed');
+  await visit.act('reschedule', { startsAt: proposed });
+  assert.equal((await visit.ask(visit.client, 'cancel')).refundTRY, 750);
+});
+
+test('a client who has withdrawn consent can cancel, and their words are not stored', async () => {
+  const visit = await booked();
+  await visit.client.post('/me/consents/withdraw', { kind: 'health_data' });
+  assert.equal((await visit.ask(visit.client, 'cancel')).refundTRY, 1500);
+  const { items } = await visit.expert.get(`/requests/${visit.request.id}/threads/${visit.expert.id}/messages`);
+  assert.deepEqual(
+    items.map(({ body }) => body === 'Uygun mudur?'),
+    [false],
+  );
+});

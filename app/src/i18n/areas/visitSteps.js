@@ -104,7 +104,8 @@ export const visitStepTexts = {
       standing: {
         disputed: 'Ekibimiz inceliyor',
         reported: 'Bu randevu için bir sorun bildirildi. Karar verilene kadar ücret bekletiliyor.',
-        unanswered: 'İptal isteği zamanında uygulanmadığı için ekibimize iletildi. İade tutarı değişmez.',
+        unanswered:
+          'İptal veya saat değişikliği zamanında uygulanmadığı için ekibimize iletildi. Belirlenmiş bir iade varsa değişmez.',
         completed: 'Uzman görüşmenin tamamlandığını bildirdi. Doğru mu?',
         no_show: 'Uzman randevuya gelmediğinizi bildirdi. Doğru mu?',
         objectBy: 'Doğruysa bir şey yapmanız gerekmez. İtiraz için son zaman: {{until}}.',
@@ -259,7 +260,7 @@ export const visitStepTexts = {
       standing: {
         disputed: 'Our team is looking into it',
         reported: 'A problem was reported. The money is held until we decide.',
-        unanswered: 'The cancellation was not applied in time, so it has gone to our team. Its refund stands.',
+        unanswered: 'The change was not applied in time, so it has gone to our team. Any refund already fixed stands.',
         completed: 'The expert says the visit took place. Is that right?',
         no_show: 'The expert says you did not come. Is that right?',
         objectBy: 'If so, there is nothing to do. The last moment to object: {{until}}.',
