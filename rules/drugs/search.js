@@ -42,7 +42,7 @@ export function indexDrugs(drugs) {
   });
 
   let last = { phrase: '', found: entries };
-  return (typed) => {
+  function search(typed) {
     if (!typed.trim()) return drugs;
     const phrase = spaced(typed).trimEnd();
     if (!phrase) return [];
@@ -55,5 +55,8 @@ export function indexDrugs(drugs) {
     const ranks = [[], [], [], [], [], [], []];
     for (const entry of found) ranks[rankOf(entry, phrase, words)].push(entry.drug);
     return [].concat(...ranks);
-  };
+  }
+  // The first search also pays for flattening the joined texts, which is better done now than under a keystroke.
+  search('a');
+  return search;
 }
