@@ -14,7 +14,7 @@ import { requests } from './requests/index.js';
 import { staffPanel } from './staff/index.js';
 import { visits } from './visits/index.js';
 
-/** A feature is any of: routes, jobs, sweeps, frames, outgoingFrames, plugin, appConfig and webSources. */
+/** A feature is any of: routes, jobs, sweeps, frames, outgoingFrames, plugin and appConfig. */
 // prettier-ignore
 export const FEATURES = [
   site,

@@ -1,5 +1,4 @@
 import { LRUCache } from 'lru-cache';
-import { readUser } from './users.js';
 
 const TTL_MS = 30_000;
 
@@ -25,6 +24,5 @@ export function createSessionCache(ctx) {
       if (session) entries.set(hash, { session, readAt });
       return session;
     },
-    userOf: (userId) => readUser(ctx, userId),
   };
 }

@@ -8,9 +8,9 @@ import { StartError } from '../core/settings.js';
 const WEB_ROOT = fileURLToPath(new URL('../../app/dist/', import.meta.url));
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}\.\w+(\.br|\.gz)?$/;
 
-/** Our own origin only, but for payment pages and whatever a feature's `webSources(settings)` adds by directive. */
-function contentPolicy({ features, settings }) {
-  const directives = {
+/** Our own origin only, but for payment pages. */
+const CONTENT_POLICY = {
+  directives: {
     imgSrc: ["'self'", 'data:', 'blob:'],
     mediaSrc: ["'self'", 'blob:'],
     scriptSrc: ["'self'"],
@@ -20,19 +20,14 @@ function contentPolicy({ features, settings }) {
     // 3-D Secure pages belong to the payer's bank, whichever that is.
     frameSrc: ["'self'", 'https:'],
     upgradeInsecureRequests: null,
-  };
-  for (const feature of features) {
-    for (const [name, sources] of Object.entries(feature.webSources?.(settings) ?? {}))
-      directives[name].push(...sources);
-  }
-  return { directives };
-}
+  },
+};
 
 /** Serves the built web app. A path that is not a file is one of the app's own routes. */
 export async function webAppPlugin(app, { ctx }) {
   if (!existsSync(`${WEB_ROOT}index.html`)) throw new StartError('The web app is not built. Run `npm run build`.');
   await app.register(helmet, {
-    contentSecurityPolicy: contentPolicy(ctx),
+    contentSecurityPolicy: CONTENT_POLICY,
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     referrerPolicy: { policy: 'strict-origin' },
     strictTransportSecurity: ctx.settings.production,

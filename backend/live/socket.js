@@ -2,6 +2,7 @@ import websocket from '@fastify/websocket';
 import { check } from '#rules/schemas/fields.js';
 import { SECOND } from '#rules/time.js';
 import { authenticate, bearerToken, liveSessions } from '../accounts/sessions.js';
+import { readUser } from '../accounts/users.js';
 import { badInput, forbidden, Problem, signedOut, tooOften } from '../core/problem.js';
 import { asProblem } from '../http/errors.js';
 import { SIGN_IN_ENDED } from './hub.js';
@@ -87,12 +88,8 @@ export async function socketPlugin(app, { ctx }) {
       turn = turn.then(() => handle(peer, frame)).catch((error) => refuse(peer, frame, error));
     });
     socket.on('pong', () => (peer.answered = true));
-    socket.on('close', () => {
-      ctx.hub.remove(peer);
-      ctx.bus.emit('peer.left', peer);
-    });
+    socket.on('close', () => ctx.hub.remove(peer));
     ctx.hub.add(peer);
-    ctx.bus.emit('peer.joined', peer);
     peer.send('ready', {});
   }
 
@@ -115,7 +112,7 @@ export async function socketPlugin(app, { ctx }) {
   // A socket outlives the request that opened it, so it follows changes to the account.
   ctx.bus.on('account', async ({ userId }) => {
     for (const peer of ctx.hub.peersOf(userId)) {
-      const user = await ctx.sessionCache.userOf(userId).catch(() => peer.close(TRY_LATER));
+      const user = await readUser(ctx, userId).catch(() => peer.close(TRY_LATER));
       if (user) peer.user = user;
     }
   });
